@@ -1,0 +1,116 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { json } from 'node:stream/consumers';
+import { isDeepStrictEqual } from 'node:util';
+
+import { countryName } from '../../src/data/countries';
+import type { HolidayCountry } from '../../src/data/holidays';
+import { NATIONAL, type StoredHoliday } from '../../src/data/holidays/storedHoliday';
+import { writeJsonList, writeJsonTable } from '../countries/writeJson';
+import { applyCorrection, type CalendarSources, readCorrections } from './corrections';
+import { regionsOf, settingsFor } from './coverage';
+import { readDay } from './labels';
+import { pack } from './pack';
+import type { Calendar, Day, ExportedCalendar, ExportedCountry } from './types';
+
+interface BuiltCountry extends Omit<HolidayCountry, 'name'> {
+  holidays: StoredHoliday[];
+  makeUpDays: string[];
+}
+
+const OUTPUT = 'src/data/holidays';
+
+const corrections = readCorrections();
+const idleCorrections = new Set(corrections);
+
+function yearOf(day: Day): number {
+  return Number(day.date.slice(0, 4));
+}
+
+function buildCalendar(code: string, sources: CalendarSources): Calendar {
+  const { countryCode, own } = sources;
+  const ids = [countryCode, `${countryCode}-${code}`];
+  let days = own.days.public.map(day => readDay(day, countryCode));
+  for (const correction of corrections.filter(entry => entry.for.some(id => ids.includes(id)))) {
+    const corrected = applyCorrection(days, correction, sources);
+    if (!isDeepStrictEqual(corrected, days)) {
+      idleCorrections.delete(correction);
+    }
+    days = corrected;
+  }
+  return { code, days };
+}
+
+function buildCountry(country: ExportedCountry, all: CalendarSources['all']): BuiltCountry {
+  const countryCode = country.code;
+  const { needsRegion, lastYear } = settingsFor(countryCode);
+  const regions = regionsOf(country);
+  const national = buildCalendar(NATIONAL, { countryCode, own: country, all });
+  const regional = regions.map(own => buildCalendar(own.code, { countryCode, own, all }));
+  const holidays = pack([national, ...regional]);
+  const regionsDiffer = holidays.some(holiday => holiday.calendars);
+  return {
+    code: countryCode,
+    regions: regionsDiffer ? regions.map(({ code, name }) => ({ code, name })) : [],
+    needsRegion,
+    years: [...new Set(national.days.map(yearOf))].filter(year => year <= lastYear).sort(),
+    holidays,
+    makeUpDays: country.makeUpDays,
+  };
+}
+
+function calendarsById(countries: ExportedCountry[]): CalendarSources['all'] {
+  const calendars = new Map<string, ExportedCalendar>();
+  for (const country of countries) {
+    calendars.set(country.code, country);
+    for (const region of country.regions) {
+      calendars.set(`${country.code}-${region.id}`, region);
+    }
+  }
+  return calendars;
+}
+
+function countryFilesSource(countries: BuiltCountry[]): string {
+  return `// Written by scripts/holidays/build.ts. Metro bundles only paths that are spelled out.
+import type { StoredHoliday } from './storedHoliday';
+
+export const countryFiles: Record<string, () => StoredHoliday[]> = {
+${countries.map(({ code }) => `  ${code}: () => require('./countries/${code}.json'),`).join('\n')}
+};
+`;
+}
+
+function write(countries: BuiltCountry[]): void {
+  rmSync(`${OUTPUT}/countries`, { recursive: true, force: true });
+  mkdirSync(`${OUTPUT}/countries`);
+  for (const { code, holidays } of countries) {
+    writeJsonList(`${OUTPUT}/countries/${code}.json`, holidays);
+  }
+  writeFileSync(`${OUTPUT}/countryFiles.ts`, countryFilesSource(countries));
+  writeJsonList(
+    `${OUTPUT}/coverage.json`,
+    countries
+      .map(({ code, years, needsRegion, regions }) => ({ code, years, needsRegion, regions }))
+      .sort((a, b) => countryName(a.code).localeCompare(countryName(b.code), 'en')),
+  );
+  writeJsonTable(
+    `${OUTPUT}/makeUpDays.json`,
+    countries
+      .filter(({ makeUpDays }) => makeUpDays.length > 0)
+      .map(({ code, makeUpDays }) => [code, makeUpDays]),
+  );
+}
+
+async function build(): Promise<void> {
+  const exported = (await json(process.stdin)) as ExportedCountry[];
+  const all = calendarsById(exported);
+  const countries = exported
+    .filter(({ code }) => !settingsFor(code).uninhabited)
+    .map(country => buildCountry(country, all));
+  if (idleCorrections.size > 0) {
+    const reasons = [...idleCorrections].map(({ why }) => why);
+    throw new Error(`These corrections change nothing, so remove them:\n${reasons.join('\n')}`);
+  }
+  write(countries);
+}
+
+build();

@@ -1,0 +1,124 @@
+/**
+ * Checks the guides, joins them to their weather and airports, and writes src/data/places/*.json.
+ *
+ *   npx tsx scripts/places/build.ts <climate-stations.csv> <airports.csv> [PT ES ...]
+ *
+ * With country codes, it checks only those countries and writes nothing.
+ */
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { GuideEntry, PlaceDetails, PlaceSummary, Position } from '../../src/lib/places/place';
+import { csvRows } from './csv';
+import { readGuides, type Guide } from './guideFiles';
+import { readStations, weatherFor, type Stations } from './weather';
+
+const OUTPUT_FOLDER = path.join(__dirname, '../../src/data/places');
+
+type Airports = Map<string, Position>;
+
+interface BuiltPlace {
+  summary: PlaceSummary;
+  details: PlaceDetails;
+}
+
+function readAirports(file: string): Airports {
+  const degrees = (cell: string): number => Number(Number(cell).toFixed(2));
+  return new Map(
+    csvRows(readFileSync(file)).map(row => [
+      row.iata_code,
+      { lat: degrees(row.latitude_deg), lon: degrees(row.longitude_deg) },
+    ]),
+  );
+}
+
+function entries(notes: Record<string, string>): GuideEntry[] {
+  return Object.entries(notes).map(([name, note]) => ({ name, note }));
+}
+
+function buildPlace(guide: Guide, stations: Stations, airports: Airports): BuiltPlace {
+  const airportPosition = airports.get(guide.airport);
+  if (!airportPosition) {
+    throw new Error(`${guide.airport} is not an airport with scheduled flights`);
+  }
+  const weather = weatherFor(guide, stations);
+
+  return {
+    summary: {
+      id: guide.id,
+      name: guide.name,
+      otherNames: guide.otherNames,
+      countryCode: guide.countryCode,
+      region: guide.region,
+      breakTypes: guide.breakTypes,
+      lat: guide.lat,
+      lon: guide.lon,
+      imageKey: guide.id,
+      bestMonths: [...guide.bestMonths].sort((a, b) => a - b),
+      stayDaysMin: guide.stayDays[0],
+      stayDaysMax: guide.stayDays[1],
+      airport: guide.airport,
+      airportPosition,
+      highsC: weather.monthlyWeather.map(month => month.highC),
+    },
+    details: {
+      about: guide.about,
+      ...weather,
+      guide: {
+        see: entries(guide.see),
+        eatDrink: entries(guide.eatDrink),
+        stay: entries(guide.stay),
+        nextPlaceIds: guide.next,
+      },
+    },
+  };
+}
+
+function checkIds(guide: Guide, allIds: string[]): void {
+  if (allIds.filter(id => id === guide.id).length > 1) {
+    throw new Error('another place has the same id');
+  }
+  const broken = guide.next.filter(id => id === guide.id || !allIds.includes(id));
+  if (broken.length > 0) {
+    throw new Error(`next names no other place: ${broken.join(', ')}`);
+  }
+}
+
+/** One place a line, so that a change to a place is a one-line diff. */
+function writePlaces(places: BuiltPlace[]): void {
+  const summaries = places.map(({ summary }) => JSON.stringify(summary));
+  const details = places.map(place => `"${place.summary.id}":${JSON.stringify(place.details)}`);
+  writeFileSync(path.join(OUTPUT_FOLDER, 'summaries.json'), `[\n${summaries.join(',\n')}\n]\n`);
+  writeFileSync(path.join(OUTPUT_FOLDER, 'details.json'), `{\n${details.join(',\n')}\n}\n`);
+}
+
+function main([stationsFile, airportsFile, ...countryCodes]: string[]): void {
+  if (!airportsFile) {
+    throw new Error('Usage: build.ts <climate-stations.csv> <airports.csv> [country codes]');
+  }
+  const stations = readStations(stationsFile);
+  const airports = readAirports(airportsFile);
+  const allIds = readGuides([]).guides.map(guide => guide.id);
+  const { guides, problems } = readGuides(countryCodes);
+
+  const places: BuiltPlace[] = [];
+  for (const guide of guides) {
+    try {
+      places.push(buildPlace(guide, stations, airports));
+      checkIds(guide, allIds);
+    } catch (error) {
+      problems.push(`${guide.countryCode} ${guide.id}: ${(error as Error).message}`);
+    }
+  }
+
+  if (problems.length > 0) {
+    console.error(problems.join('\n'));
+    process.exitCode = 1;
+  } else if (countryCodes.length > 0) {
+    console.log(`${places.length} places are valid.`);
+  } else {
+    writePlaces(places);
+    console.log(`Wrote ${places.length} places.`);
+  }
+}
+
+main(process.argv.slice(2));

@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+import { distanceKm } from '../../src/lib/places/distance';
+import type { Place, Position, WeatherStation } from '../../src/lib/places/place';
+import { csvRows, type CsvRow } from './csv';
+import type { Guide } from './guideFiles';
+import { readableStationName } from './stationName';
+
+const NEAR_KM = 50;
+const NEAR_HEIGHT_M = 300;
+const FURTHEST_KM = 150;
+
+/** A series is undefined unless the station has all twelve months of it. */
+interface Station extends Position {
+  name: string;
+  elevation?: number;
+  period: string;
+  highs?: number[];
+  lows?: number[];
+  rainDays?: number[];
+}
+
+/** Keyed by "<source>/<id>". */
+export type Stations = Map<string, Station>;
+
+type Weather = Pick<Place, 'monthlyWeather' | 'station' | 'rainStation'>;
+
+function series(row: CsvRow, prefix: string): number[] | undefined {
+  const cells = Array.from(
+    { length: 12 },
+    (_, index) => row[`${prefix}_${String(index + 1).padStart(2, '0')}`],
+  );
+  return cells.includes('') ? undefined : cells.map(Number);
+}
+
+export function readStations(file: string): Stations {
+  return new Map(
+    csvRows(readFileSync(file)).map(row => [
+      `${row.source}/${row.id}`,
+      {
+        name: row.name,
+        lat: Number(row.lat),
+        lon: Number(row.lon),
+        elevation: row.elevation_m === '' ? undefined : Number(row.elevation_m),
+        period: row.period,
+        highs: series(row, 'high'),
+        lows: series(row, 'low'),
+        rainDays: series(row, 'rain_days'),
+      },
+    ]),
+  );
+}
+
+/** Throws unless the station is near the place, or within reach and explained by a note. */
+function fairStation(guide: Guide, key: string, stations: Stations): Station {
+  const station = stations.get(key);
+  if (!station) {
+    throw new Error(`there is no station ${key}`);
+  }
+
+  const km = Math.round(distanceKm(guide, station));
+  if (km > FURTHEST_KM) {
+    throw new Error(`${key} is ${km} km away, and the limit is ${FURTHEST_KM}`);
+  }
+  if (guide.stationNote) {
+    return station;
+  }
+
+  if (station.elevation === undefined) {
+    throw new Error(`${key} has no known height, so it needs a stationNote`);
+  }
+  const metres = Math.round(Math.abs(station.elevation - guide.elevation));
+  if (km > NEAR_KM || metres > NEAR_HEIGHT_M) {
+    throw new Error(`${key} is ${km} km and ${metres} m of height away, so it needs a stationNote`);
+  }
+  return station;
+}
+
+function credit(guide: Guide, station: Station): WeatherStation {
+  return {
+    name: readableStationName(station.name),
+    distanceKm: Math.round(distanceKm(guide, station)),
+    period: station.period.replace('-', '–'),
+  };
+}
+
+/** The measured weather of a place. Throws when its stations break the rules. */
+export function weatherFor(guide: Guide, stations: Stations): Weather {
+  const station = fairStation(guide, guide.station, stations);
+  const { highs, lows } = station;
+  if (!highs || !lows) {
+    throw new Error(`${guide.station} lacks some temperatures`);
+  }
+
+  const rainKey = guide.rainStation ?? guide.station;
+  const rain = rainKey === 'none' ? undefined : fairStation(guide, rainKey, stations);
+  if (rain && !rain.rainDays) {
+    throw new Error(`${rainKey} lacks some rain days, so name a rainStation that has them`);
+  }
+
+  return {
+    monthlyWeather: highs.map((highC, index) => ({
+      month: index + 1,
+      highC,
+      lowC: lows[index],
+      rainDays: rain?.rainDays ? Math.round(rain.rainDays[index]) : null,
+    })),
+    station: credit(guide, station),
+    rainStation: rain && rain !== station ? credit(guide, rain) : undefined,
+  };
+}

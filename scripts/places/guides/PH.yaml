@@ -1,0 +1,141 @@
+- id: palawan
+  name: Palawan
+  otherNames: [El Nido, Puerto Princesa]
+  region: asia
+  breakTypes: [beach, nature]
+  lat: 10.41
+  lon: 119.18
+  elevation: 5
+  airport: PPS
+  station: wmo-9120/98618
+  stationNote: Puerto Princesa is at sea level on the same narrow island; the west coast is wetter from June to September.
+  bestMonths: [1, 2, 3, 4, 5, 12]
+  stayDays: [6, 10]
+  sightsWithinKm: 120
+  about: >-
+    A long, thin island with jungle down its spine and jagged grey cliffs at its
+    northern tip. Days are spent on outrigger boats, hopping between lagoons
+    with lunch grilled on board. The road from Puerto Princesa to El Nido takes
+    five or six hours.
+  see:
+    Puerto Princesa Subterranean River: Paddle boats enter a cave full of swiftlets; permits are limited each day.
+    Miniloc Island: Hire a kayak to get inside its Big and Small Lagoons.
+    Nacpan Beach: Four kilometres of open sand, for a day off from boats.
+    Honda Bay: Sandbars and easy snorkelling, close enough to fill a day before a flight.
+  eatDrink:
+    Tamilok: A long mangrove shipworm, eaten raw with vinegar and much like oyster.
+    Chao long: Beef noodles with a baguette, left by Vietnamese refugees in Puerto Princesa.
+    Lato: Sea grapes that pop in the mouth, tossed with tomato and onion.
+  stay:
+    El Nido: A cramped, lively town beneath the cliffs, where the lagoon tours start.
+    Port Barton: A slower village halfway up, with turtles in the bay.
+  next: [boracay, bohol, siargao]
+  unlisted:
+    Miniloc Island: In Bacuit Bay; the lists hold no islands around El Nido.
+    Nacpan Beach: North of El Nido, where the lists hold no beaches.
+
+- id: boracay
+  name: Boracay
+  region: asia
+  breakTypes: [beach]
+  lat: 11.96
+  lon: 121.93
+  elevation: 5
+  airport: MPH
+  station: wmo-9120/98538
+  stationNote: Roxas is at sea level along the same north coast of Panay.
+  bestMonths: [1, 2, 3, 4, 5]
+  stayDays: [3, 6]
+  about: >-
+    Only seven kilometres long, Boracay is built around one beach of sand so
+    fine that it stays cool at noon. It is busy and sociable, and at sunset
+    everyone goes out on blue-sailed outriggers called paraws.
+  see:
+    White Beach: Shelves so gently that you can wade a long way out.
+    Puka Shell Beach: Coarser sand and deeper water at the undeveloped north end.
+    Bulabog Beach: Steady wind from November to April fills its lagoon with kitesurfers.
+    Willy's Rock: A lump of volcanic stone with a shrine, reached on foot at low tide.
+  eatDrink:
+    Chori burger: Sweet grilled sausage in a bun with banana ketchup.
+    Chicken inasal: Marinated in vinegar and lemongrass, then basted orange with annatto oil.
+    Calamansi muffin: Made with the tiny local lime and carried home by the box.
+  stay:
+    Station 1: The widest stretch of sand and the smarter hotels.
+    Station 3: Cheaper and shadier, a fifteen-minute walk from the bars.
+  next: [palawan, bohol]
+  listedAs:
+    Puka Shell Beach: Puka Beach
+  unlisted:
+    Willy's Rock: A small rock off the listed White Beach, at Station 1.
+
+- id: bohol
+  name: Bohol
+  otherNames: [Panglao]
+  region: asia
+  breakTypes: [nature, beach]
+  lat: 9.65
+  lon: 123.87
+  elevation: 15
+  airport: TAG
+  station: dwd-climat/98644
+  bestMonths: [1, 2, 3, 4, 5]
+  stayDays: [3, 6]
+  sightsWithinKm: 60
+  about: >-
+    One day inland covers Bohol's odd round hills, tiny primates and coral-stone
+    churches. The rest of the time belongs to Panglao, a flat island joined by
+    bridges, where the beaches, dive boats and airport are.
+  see:
+    Chocolate Hills: More than 1,200 grassy mounds, which only turn brown late in the dry season.
+    Philippine Tarsier Sanctuary: Wardens at Corella point out the fist-sized animals dozing; speak in whispers.
+    Balicasag Island: A reef wall with turtles and swirling jacks, and a daily limit on divers.
+    Loboc River: Lunch boats cruise it with live bands, while paddleboards go further in peace.
+  eatDrink:
+    Kalamay: Sticky rice and coconut sweet, sealed inside a coconut shell.
+    Ube kinampay: The island's fragrant purple yam, best tried as ice cream.
+    Lechon: Whole roast pig stuffed with lemongrass and sold by weight.
+  stay:
+    Alona Beach: A short, crowded strip with most of the dive centres.
+    Anda: Quiet coves and cave pools, over two hours to the east.
+  next: [siargao, palawan, boracay]
+  listedAs:
+    Philippine Tarsier Sanctuary: Tarsier Research and Development Center
+    Loboc River: Loboc River Cruise
+  unlisted:
+    Balicasag Island: An islet south-west of Panglao, under no name in the lists.
+
+- id: siargao
+  name: Siargao
+  otherNames: [General Luna]
+  region: asia
+  breakTypes: [beach, nature]
+  lat: 9.79
+  lon: 126.16
+  elevation: 5
+  airport: IAO
+  station: wmo-9120/98653
+  stationNote: Surigao is on the nearest mainland shore, with the same wet season from November to February.
+  bestMonths: [4, 5, 6, 7, 8, 9, 10]
+  stayDays: [5, 10]
+  about: >-
+    Surfers found this island of coconut palms first, and life still runs by the
+    tide table. The big swell comes from September to November, with gentler
+    waves for learners in spring. Unlike most of the Philippines, it is wettest
+    around New Year.
+  see:
+    Cloud 9: A hollow reef break for experts, watched from the end of a long boardwalk.
+    Magpupungko: Clear rock pools that appear only when the tide is out.
+    Sugba Lagoon: Still green water for paddling, beyond a wide mangrove forest.
+    Sohoton Cove: Boats duck through a cave mouth at low tide into a maze of inlets.
+  eatDrink:
+    Kinilaw: Raw tuna in coconut vinegar with ginger and chilli.
+    Boodle fight: Seafood and rice heaped on banana leaves and eaten by hand.
+    Pan de surf: Board-shaped bread baked over burning coconut husks.
+  stay:
+    General Luna: Nearly all the cafés, surf schools and parties, along one road.
+    Pacifico: A few homestays an hour north, by a long left-hand wave.
+  next: [bohol, palawan]
+  unlisted:
+    Cloud 9: A surf break at General Luna; the lists hold almost nothing on Siargao.
+    Magpupungko: Tidal pools at Pilar, on the east coast.
+    Sugba Lagoon: Reached by boat from Del Carmen, on the west coast.

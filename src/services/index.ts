@@ -1,0 +1,28 @@
+import type { Billing } from './billing';
+import type { Clock } from './clock';
+import type { DeviceCalendar } from './deviceCalendar';
+import type { Dialogs } from './dialogs';
+import type { Files } from './files';
+import type { Links } from './links';
+import type { Locale } from './locale';
+import type { PlaceLookup } from './placeLookup';
+import type { QueryParser } from './queryParser';
+import type { Sharing } from './sharing';
+import type { Storage } from './storage';
+import type { Widgets } from './widgets';
+
+/** Everything outside the app. The phone entry, the preview and the tests each hand in a set. */
+export interface Services {
+  billing: Billing;
+  clock: Clock;
+  deviceCalendar: DeviceCalendar;
+  dialogs: Dialogs;
+  files: Files;
+  links: Links;
+  locale: Locale;
+  placeLookup: PlaceLookup;
+  queryParser: QueryParser;
+  sharing: Sharing;
+  storage: Storage;
+  widgets: Widgets;
+}

@@ -9,7 +9,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { findDrawings, rasterise, ROOT, type Drawing } from './drawings';
 
-const WEBP_OPTIONS = { quality: 78, effort: 6, smartSubsample: true };
+const WEBP_OPTIONS = { preset: 'picture', quality: 76, effort: 6, smartSubsample: true } as const;
 
 function assetPath({ folder, key }: Drawing): string {
   return `assets/${folder}/${key}.webp`;

@@ -1,15 +1,9 @@
 import { fold } from '../../src/lib/text/fold';
 
-interface Position {
+export interface Position {
   countryCode: string;
   lat: number;
   lon: number;
-}
-
-export interface Airport extends Position {
-  code: string;
-  name: string;
-  city: string;
 }
 
 export interface Town extends Position {
@@ -28,7 +22,7 @@ function isNear(airport: Position, town: Position): boolean {
 }
 
 /** The towns that an airport could serve, biggest first. */
-export function townsNear(airport: Airport, towns: Town[]): Town[] {
+export function townsNear(airport: Position, towns: Town[]): Town[] {
   return towns
     .filter(town => town.countryCode === airport.countryCode && isNear(airport, town))
     .sort((a, b) => b.population - a.population);

@@ -8,17 +8,27 @@ export const NAMES: Record<string, string> = {
   MM: 'Myanmar',
   MO: 'Macao',
   PS: 'Palestine',
+  SH: 'Saint Helena',
+  VC: 'Saint Vincent and the Grenadines',
 };
 
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const SUNDAY_TO_THURSDAY = [0, 1, 2, 3, 4];
 
-/** Weekends that CLDR lacks, taken from the Python package `holidays`. */
+/** Where CLDR differs from office life. The working weeks are the Python package `holidays`'s. */
 export const CONVENTIONS: Record<string, Partial<Conventions>> = {
   BD: { workingWeekdays: SUNDAY_TO_THURSDAY },
-  DJ: { workingWeekdays: SUNDAY_TO_THURSDAY },
-  MV: { workingWeekdays: SUNDAY_TO_THURSDAY },
   BN: { workingWeekdays: [1, 2, 3, 4, 6] },
+  DJ: { workingWeekdays: SUNDAY_TO_THURSDAY },
+  IN: { workingWeekdays: MONDAY_TO_FRIDAY },
+  MV: { workingWeekdays: SUNDAY_TO_THURSDAY, firstWeekday: 0 },
   SO: { workingWeekdays: [0, 1, 2, 3, 4, 6] },
+  UG: { workingWeekdays: MONDAY_TO_FRIDAY },
+
+  AS: { temperatureUnit: 'F' },
+  GU: { temperatureUnit: 'F' },
+  MP: { temperatureUnit: 'F' },
+  VI: { temperatureUnit: 'F' },
 };
 
 /** Where people write "May 24" rather than "24 May". */

@@ -6,11 +6,12 @@ import { countryName } from '../../src/data/countries';
 import type { HolidayCountry } from '../../src/data/holidays';
 import { NATIONAL, type StoredHoliday } from '../../src/data/holidays/storedHoliday';
 import { writeJsonList, writeJsonTable } from '../countries/writeJson';
-import { applyCorrection, type CalendarSources, readCorrections } from './corrections';
+import { applyCorrection, type CalendarSources } from './applyCorrection';
+import { readCorrections } from './corrections';
 import { regionsOf, settingsFor } from './coverage';
 import { readDay } from './labels';
 import { pack } from './pack';
-import type { Calendar, Day, ExportedCalendar, ExportedCountry } from './types';
+import type { Calendar, ExportedCalendar, ExportedCountry } from './types';
 
 interface BuiltCountry extends Omit<HolidayCountry, 'name'> {
   holidays: StoredHoliday[];
@@ -22,13 +23,9 @@ const OUTPUT = 'src/data/holidays';
 const corrections = readCorrections();
 const idleCorrections = new Set(corrections);
 
-function yearOf(day: Day): number {
-  return Number(day.date.slice(0, 4));
-}
-
 function buildCalendar(code: string, sources: CalendarSources): Calendar {
   const { countryCode, own } = sources;
-  const ids = [countryCode, `${countryCode}-${code}`];
+  const ids = ['all', countryCode, `${countryCode}-${code}`];
   let days = own.days.public.map(day => readDay(day, countryCode));
   for (const correction of corrections.filter(entry => entry.for.some(id => ids.includes(id)))) {
     const corrected = applyCorrection(days, correction, sources);
@@ -42,7 +39,6 @@ function buildCalendar(code: string, sources: CalendarSources): Calendar {
 
 function buildCountry(country: ExportedCountry, all: CalendarSources['all']): BuiltCountry {
   const countryCode = country.code;
-  const { needsRegion, lastYear } = settingsFor(countryCode);
   const regions = regionsOf(country);
   const national = buildCalendar(NATIONAL, { countryCode, own: country, all });
   const regional = regions.map(own => buildCalendar(own.code, { countryCode, own, all }));
@@ -51,8 +47,8 @@ function buildCountry(country: ExportedCountry, all: CalendarSources['all']): Bu
   return {
     code: countryCode,
     regions: regionsDiffer ? regions.map(({ code, name }) => ({ code, name })) : [],
-    needsRegion,
-    years: [...new Set(national.days.map(yearOf))].filter(year => year <= lastYear).sort(),
+    needsRegion: settingsFor(countryCode).needsRegion,
+    years: country.years,
     holidays,
     makeUpDays: country.makeUpDays,
   };

@@ -8,7 +8,6 @@ import type { ExportedCalendar, ExportedCountry } from './types';
 
 const settingsSchema = z.strictObject({
   uninhabited: z.boolean().default(false),
-  lastYear: z.number().default(9999),
   needsRegion: z.boolean().default(false),
   leftOut: z.array(z.string()).default([]),
   codes: z.record(z.string(), z.string()).default({}),

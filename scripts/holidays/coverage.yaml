@@ -1,7 +1,6 @@
-# Which countries, years and regions the app offers.
+# Which countries and regions the app offers.
 #
 #   uninhabited  nobody lives there, so the territory is left out
-#   lastYear     the last year for which the package has the country's moving holidays
 #   needsRegion  the national list is incomplete, so setup must ask for a region
 #   leftOut      regions that are not offered
 #   codes        a code of ours for a place that matters to workers and has none in ISO 3166-2
@@ -16,16 +15,28 @@ IO: { uninhabited: true }
 TF: { uninhabited: true }
 UM: { uninhabited: true }
 
+AR:
+  names: { B: Buenos Aires Province, C: Buenos Aires City }
 AU:
   needsRegion: true
   codes: { Brisbane: BNE }
   names: { BNE: Queensland (Brisbane) }
+BA:
+  needsRegion: true
+  names: { BIH: Federation of Bosnia and Herzegovina, BRC: Brčko District }
+BQ:
+  needsRegion: true
+BR:
+  codes: { São Paulo Capital: SAO }
+  names: { DF: Federal District, SAO: São Paulo (city) }
 CA:
   needsRegion: true
 CH:
   needsRegion: true
   codes: { Stadt Zurich: ZRH }
   names: { FR: Fribourg, GE: Geneva, LU: Lucerne, SG: St Gallen, ZH: Zurich, ZRH: Zurich (city) }
+CL:
+  names: { AI: Aysén, AP: Arica and Parinacota, LI: O'Higgins, RM: Santiago Metropolitan Region }
 DE:
   codes: { Augsburg: AGB }
   names:
@@ -61,6 +72,44 @@ FR:
   leftOut: [BL, MF, NC, PF, PM, TF, WF]
   names: { '973': French Guiana, '974': Réunion }
 GB:
+  needsRegion: true
+IT:
+  # A patron saint's day holds in the provincial capital alone, so these are named as cities.
+  leftOut: [BT, FC, PU]
+  codes:
+    Andria: AND
+    Barletta: BAR
+    Cesena: CES
+    Forli: FOR
+    Pesaro: PES
+    Trani: TRA
+    Urbino: URB
+  names:
+    BZ: Bolzano (South Tyrol)
+    FI: Florence
+    FOR: Forlì
+    GE: Genoa
+    MB: Monza
+    MI: Milan
+    MN: Mantua
+    MS: Massa
+    NA: Naples
+    PD: Padua
+    RM: Rome
+    SR: Syracuse
+    SU: Carbonia
+    TO: Turin
+    VB: Verbania
+    VE: Venice
+MY:
+  needsRegion: true
+  names: { '04': Malacca, '07': Penang, '14': Kuala Lumpur, '15': Labuan, '16': Putrajaya }
+NZ:
+  codes: { South Canterbury: STC }
+  names: { CIT: Chatham Islands, MWT: Manawatū-Whanganui, WGN: Wellington }
+PT:
+  names: { '11': Lisbon, '20': Azores, '30': Madeira }
+SH:
   needsRegion: true
 US:
   # A state's list says when its own offices close, and binds no other employer.

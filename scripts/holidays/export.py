@@ -35,6 +35,7 @@ def country(code):
     aliases = national.get_subdivision_aliases()
     return {
         "code": code,
+        "years": [year for year in YEARS if year <= national.end_year],
         "makeUpDays": sorted(d.isoformat() for d in national.weekend_workdays if d.year in YEARS),
         "days": days_by_category(code),
         "regions": [

@@ -14,6 +14,7 @@ const AMERICAN_SPELLING_COUNTRIES = ['AS', 'GU', 'MP', 'PR', 'US', 'VI'];
 const BRITISH_SPELLINGS: Record<string, string> = {
   Defense: 'Defence',
   Honor: 'Honour',
+  honor: 'honour',
   Labor: 'Labour',
 };
 
@@ -21,7 +22,9 @@ function withLocalSpelling(name: string, countryCode: string): string {
   if (AMERICAN_SPELLING_COUNTRIES.includes(countryCode)) {
     return name;
   }
-  return name.replace(/\w+/g, word => BRITISH_SPELLINGS[word] ?? word);
+  return name
+    .replace(/\w+/g, word => BRITISH_SPELLINGS[word] ?? word)
+    .replace('ization', 'isation');
 }
 
 /** Splits a label such as "Eid al-Fitr (from 1pm) (estimated)" into a clean name and flags. */

@@ -17,6 +17,7 @@ export interface ExportedRegion extends ExportedCalendar {
 
 export interface ExportedCountry extends ExportedCalendar {
   code: string;
+  years: number[];
   makeUpDays: string[];
   regions: ExportedRegion[];
 }

@@ -78,12 +78,18 @@ function firstCities(group: Entry[]): HomeCity[] {
   return group.slice(0, MAX_RESULTS).map(entry => entry.city);
 }
 
+/** Each big city once, with its main airport. A country without flights gets the world's. */
+function mainCities(countryCode?: string): HomeCity[] {
+  const home = entries().filter(entry => entry.city.countryCode === countryCode);
+  const group = home.length > 0 ? home : entries();
+  return firstCities(group.filter((entry, index) => entry.names !== group[index - 1]?.names));
+}
+
 /** Finds cities by name, airport or IATA code. An empty query lists the country's biggest. */
 export function searchHomeCities(query: string, preferredCountryCode?: string): HomeCity[] {
   const text = fold(query);
   if (text === '') {
-    const home = entries().filter(entry => entry.city.countryCode === preferredCountryCode);
-    return firstCities(home.length > 0 ? home : entries());
+    return mainCities(preferredCountryCode);
   }
   const ranked = matchesByCloseness(text).flatMap(group =>
     firstCities(countryFirst(group, preferredCountryCode)),

@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="splashscreen_background">#eef2f0</color>
+  <color name="colorPrimary">#0c9466</color>
 </resources>

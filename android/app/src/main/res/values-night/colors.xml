@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#14171a</color>
+</resources>

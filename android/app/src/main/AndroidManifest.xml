@@ -4,6 +4,7 @@
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.READ_CALENDAR" />
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
   <uses-permission android:name="android.permission.WRITE_CALENDAR" />
 
   <!-- Libraries ask for these on behalf of features that Longaway doesn't use. -->
@@ -41,5 +42,37 @@
         <data android:scheme="longaway" />
       </intent-filter>
     </activity>
+
+    <receiver
+      android:name=".widgets.BalanceWidget"
+      android:exported="false"
+      android:label="@string/widget_balance">
+      <intent-filter>
+        <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+        <action android:name="android.intent.action.BOOT_COMPLETED" />
+        <action android:name="android.intent.action.TIME_SET" />
+        <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+        <action android:name="app.longaway.REDRAW_WIDGETS" />
+      </intent-filter>
+      <meta-data
+        android:name="android.appwidget.provider"
+        android:resource="@xml/widget_balance" />
+    </receiver>
+
+    <receiver
+      android:name=".widgets.NextTripWidget"
+      android:exported="false"
+      android:label="@string/widget_next_trip">
+      <intent-filter>
+        <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+        <action android:name="android.intent.action.BOOT_COMPLETED" />
+        <action android:name="android.intent.action.TIME_SET" />
+        <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+        <action android:name="app.longaway.REDRAW_WIDGETS" />
+      </intent-filter>
+      <meta-data
+        android:name="android.appwidget.provider"
+        android:resource="@xml/widget_next_trip" />
+    </receiver>
   </application>
 </manifest>

@@ -1,7 +1,10 @@
-const ABBREVIATIONS: [RegExp, string][] = [
-  [/\b(Airp\b\.?|Ap\b|Arpt\b|Apt\b|Aero\b(?!\p{L}))/gu, 'Airport'],
-  [/\b(Intl|Int'l|Int)\b\.?/g, 'International'],
-];
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse } from 'yaml';
+
+const CORRECTIONS: Record<string, string> = parse(
+  readFileSync(path.join(__dirname, 'stationNames.yaml'), 'utf8'),
+);
 
 function capitalised(word: string): string {
   return word[0] + word.slice(1).toLowerCase();
@@ -9,13 +12,13 @@ function capitalised(word: string): string {
 
 /** Weather services write names as "MIAMI INTL AP", "AinSefra" or "Hong_Kong". */
 export function readableStationName(published: string): string {
-  let name = published
-    .replace(/_/g, ' ')
+  const tidied = published
+    .replace(/[_\s]+/g, ' ')
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
-    .replace(/\p{Lu}{2,}/gu, capitalised);
+    .replace(/\p{Lu}{2,}/gu, capitalised)
+    .replace(/\b(Airp|Ap|Arpt|Apt|Aero)\b\.?/g, 'Airport')
+    .replace(/\b(Intl|Int'l|Int)\b\.?/g, 'International')
+    .trim();
 
-  for (const [short, full] of ABBREVIATIONS) {
-    name = name.replace(short, full);
-  }
-  return name.replace(/\s+/g, ' ').trim();
+  return CORRECTIONS[tidied] ?? tidied;
 }

@@ -1,0 +1,63 @@
+import { StoreBilling } from '../../../modules/store-billing';
+import { billing } from './billing';
+
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({
+    prices: jest.fn(),
+    purchase: jest.fn(),
+    restore: jest.fn(),
+    isUnlocked: jest.fn(),
+    addListener: jest.fn(),
+  }),
+}));
+
+it('asks the store for the prices of the unlock and the three tips', async () => {
+  StoreBilling.prices.mockResolvedValue({ widgets: '2,99 €' });
+
+  expect(await billing.prices()).toEqual({ widgets: '2,99 €' });
+  expect(StoreBilling.prices).toHaveBeenCalledWith([
+    'widgets',
+    'tip_small',
+    'tip_medium',
+    'tip_large',
+  ]);
+});
+
+it('gives the outcome of buying the chosen product', async () => {
+  StoreBilling.purchase.mockResolvedValue('pending');
+
+  expect(await billing.purchase('tip_small')).toBe('pending');
+  expect(StoreBilling.purchase).toHaveBeenLastCalledWith('tip_small');
+});
+
+it('calls a purchase unreachable when the store gives no answer', async () => {
+  StoreBilling.purchase.mockRejectedValue(new Error('No network'));
+
+  expect(await billing.purchase('widgets')).toBe('unreachable');
+});
+
+it.each(['restore', 'isUnlocked'])('%s rejects, and does not say locked, offline', async call => {
+  StoreBilling[call].mockRejectedValue(new Error('No network'));
+
+  await expect(billing[call]()).rejects.toThrow('No network');
+});
+
+it('reports a later refund', () => {
+  const listener = jest.fn();
+  billing.onUnlockChange(listener);
+
+  const [, emit] = StoreBilling.addListener.mock.lastCall;
+  emit({ unlocked: false });
+
+  expect(listener).toHaveBeenCalledWith(false);
+});
+
+it('stops listening when asked', () => {
+  const subscription = { remove: jest.fn() };
+  StoreBilling.addListener.mockReturnValue(subscription);
+
+  const stop = billing.onUnlockChange(jest.fn());
+  stop();
+
+  expect(subscription.remove).toHaveBeenCalled();
+});

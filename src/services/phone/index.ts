@@ -1,0 +1,28 @@
+import type { Services } from '..';
+import { billing } from './billing';
+import { clock } from './clock';
+import { deviceCalendar } from './deviceCalendar';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { links } from './links';
+import { locale } from './locale';
+import { placeLookup } from './placeLookup';
+import { queryParser } from './queryParser';
+import { sharing } from './sharing';
+import { storage } from './storage';
+import { widgets } from './widgets';
+
+export const phoneServices: Services = {
+  billing,
+  clock,
+  deviceCalendar,
+  dialogs,
+  files,
+  links,
+  locale,
+  placeLookup,
+  queryParser,
+  sharing,
+  storage,
+  widgets,
+};

@@ -1,0 +1,26 @@
+// Import this before the real services, whose libraries fail to load without their native halves.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-calendar-events', () => ({}));
+jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-share', () => ({}));
+
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const localModules: Record<string, object> = {
+    StoreBilling: { isUnlocked: async () => false, addListener: () => ({ remove: jest.fn() }) },
+    WidgetStorage: { publish: jest.fn() },
+  };
+  return {
+    ...expo,
+    requireNativeModule: (name: string) => localModules[name] ?? expo.requireNativeModule(name),
+  };
+});

@@ -28,7 +28,7 @@
     Inani: A handful of resorts with quiet frontage, about 45 minutes south.
   next: [darjeeling, kathmandu]
   listedAs:
-    Laboni Beach: Cox's Bazar Beach
     Maheshkhali: Maheshkhali Upazila
   unlisted:
+    Laboni Beach: The central part of Cox's Bazar Beach, which the lists hold.
     Inani Beach: The shore below Inani National Park, which the lists hold.

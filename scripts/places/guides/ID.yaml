@@ -170,4 +170,5 @@
   next: [bali, komodo]
   listedAs:
     Piaynemo: Pianemo
-    Kri: Cap Kri
+  unlisted:
+    Kri: An island; the lists hold its cape, as Cap Kri.

@@ -160,8 +160,9 @@
     Mae Nam: Simple bungalows on the north shore, looking over to Koh Phangan.
   next: [krabi, bangkok, phuket]
   listedAs:
-    Fisherman's Village: Bophut
     Na Muang Waterfall: Na Mueang Waterfall
+  unlisted:
+    Fisherman's Village: The old waterfront of Bophut, which the lists hold.
 
 - id: kanchanaburi
   name: Kanchanaburi

@@ -15,7 +15,7 @@
     among lakes and peeling French villas. Most kitchens make just one dish. To
     cross the road, walk at a steady pace and let the scooters flow round you.
   see:
-    Hoan Kiem Lake: Circled by exercisers at dawn, and closed to traffic at weekends.
+    Hoan Kiem Lake: Exercisers circle it at dawn, and the surrounding streets go traffic-free at weekends.
     Temple of Literature: Stone tortoises carry the names of scholars who passed the royal exams.
     Hoa Lo Prison: The French jailed revolutionaries here, long before it held American pilots.
     Vietnam Museum of Ethnology: Climb into the full-size stilt houses in the garden behind.
@@ -123,8 +123,9 @@
     Cat Ba Town: A harbour base for day boats if you prefer sleeping on land.
   next: [hanoi, sa-pa]
   listedAs:
-    Ti Top Island: Monument to Gherman Titov, Titov Island
     Lan Ha Bay: Baie de Lan Ha
+  unlisted:
+    Ti Top Island: The lists hold the monument to Gherman Titov on it.
 
 - id: phu-quoc
   name: Phu Quoc

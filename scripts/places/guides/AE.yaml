@@ -39,7 +39,7 @@
   elevation: 5
   airport: AUH
   station: dwd-climat/41217
-  bestMonths: [1, 2, 3, 4, 11, 12]
+  bestMonths: [1, 2, 3, 11, 12]
   stayDays: [3, 5]
   about: >-
     The Emirates' capital is slower than Dubai and spread over islands, one for museums and

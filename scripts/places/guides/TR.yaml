@@ -98,7 +98,7 @@
   elevation: 10
   airport: BJV
   station: wmo-9120/17290
-  bestMonths: [5, 6, 7, 8, 9, 10]
+  bestMonths: [5, 6, 9, 10]
   stayDays: [5, 7]
   about: >-
     Istanbul comes to this peninsula of low white houses for the summer. Each bay has its own

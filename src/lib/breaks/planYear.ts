@@ -1,0 +1,84 @@
+import { addDays, type DateSpan, type IsoDate } from '../dates/dates';
+import { holds, lengthOf, overlaps } from '../dates/spans';
+import { sumDays } from '../leave/amounts';
+import type { LeaveYear } from '../leave/leaveYear';
+import type { Ledger } from '../leave/ledger';
+import { drawLimit } from '../leave/payment';
+import { bestCombination } from './bestCombination';
+import { type Break, breakCostIn, findBreaks, sizeOf } from './findBreaks';
+
+export const PLAN_STYLES = ['aroundHolidays', 'longWeekends', 'fullWeeks', 'oneBigTrip'] as const;
+export type PlanStyle = (typeof PLAN_STYLES)[number];
+
+type BreakTest = (found: Break) => boolean;
+
+const STYLE_RULES: Record<PlanStyle, { every?: BreakTest; atLeastOne?: BreakTest }> = {
+  aroundHolidays: { every: found => found.firstHoliday !== undefined },
+  longWeekends: {},
+  fullWeeks: { every: found => sizeOf(found) !== 'longWeekend' },
+  oneBigTrip: { atLeastOne: found => sizeOf(found) === 'twoWeeks' },
+};
+
+export interface PlanRequest {
+  year: LeaveYear;
+  budget: number;
+  style: PlanStyle;
+  /** Breaks that the user has turned down. The plan keeps clear of their dates. */
+  dropped: DateSpan[];
+}
+
+export interface YearPlan {
+  /** Empty when the style is impossible. */
+  breaks: Break[];
+  cost: number;
+  daysOff: number;
+  rescuedDays: number;
+  /** For an impossible style, the fewest days that it needs. Missing when no dates are free. */
+  daysNeeded?: number;
+}
+
+/** The best use of a budget in one leave year. Breaks are cut at the year's ends. */
+export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): YearPlan {
+  const { year, budget, style, dropped } = request;
+  const { every, atLeastOne } = STYLE_RULES[style];
+  const span = {
+    startDate: holds(year, today) ? today : addDays(year.startDate, -1),
+    endDate: addDays(year.endDate, 1),
+  };
+
+  let candidates = findBreaks(ledger, span, year);
+  if (every) {
+    candidates = candidates.filter(every);
+  }
+  for (const unwanted of dropped) {
+    candidates = candidates.filter(found => !overlaps(found, unwanted));
+  }
+
+  const account = ledger.accountFor(year);
+  const expiry = account.unusedCarryOver.find(({ date }) => date > span.startDate);
+  const expiringDays = expiry?.days ?? 0;
+  const inTime = { startDate: span.startDate, endDate: expiry?.date ?? span.startDate };
+  const costInTime = (found: Break): number => breakCostIn(found, inTime, ledger.calendar);
+
+  const breaks = bestCombination({
+    breaks: candidates,
+    dayCount: lengthOf(span),
+    budget,
+    expiring: { days: expiringDays, deadline: lengthOf(inTime), costInTime },
+    drawLimit: drawLimit(account),
+    isRequired: atLeastOne,
+  });
+
+  return {
+    breaks,
+    cost: sumDays(breaks, found => found.cost),
+    daysOff: sumDays(breaks, found => found.daysOff),
+    rescuedDays: Math.min(sumDays(breaks, costInTime), expiringDays),
+    daysNeeded: breaks.length === 0 ? cheapestCost(candidates, atLeastOne) : undefined,
+  };
+}
+
+function cheapestCost(breaks: Break[], test: BreakTest = () => true): number | undefined {
+  const costs = breaks.filter(test).map(found => found.cost);
+  return costs.length > 0 ? Math.min(...costs) : undefined;
+}

@@ -1,0 +1,54 @@
+import { clamp } from '../collections';
+import {
+  type DateSpan,
+  datesOfMonth,
+  daysBetween,
+  type IsoDate,
+  isoDate,
+  type IsoMonth,
+  monthsIn,
+} from './dates';
+
+export function oneDay(date: IsoDate): DateSpan {
+  return { startDate: date, endDate: date };
+}
+
+export function wholeMonth(month: IsoMonth): DateSpan {
+  const dates = datesOfMonth(month);
+  return { startDate: dates[0], endDate: dates[dates.length - 1] };
+}
+
+export function calendarYear(year: number): DateSpan {
+  return { startDate: isoDate(year, 1, 1), endDate: isoDate(year, 12, 31) };
+}
+
+/** The dates alone, without whatever else the trip or break holds. */
+export function spanOf({ startDate, endDate }: DateSpan): DateSpan {
+  return { startDate, endDate };
+}
+
+export function lengthOf(span: DateSpan): number {
+  return daysBetween(span.startDate, span.endDate) + 1;
+}
+
+export function holds(span: DateSpan, date: IsoDate): boolean {
+  return span.startDate <= date && date <= span.endDate;
+}
+
+export function encloses(outer: DateSpan, inner: DateSpan): boolean {
+  return outer.startDate <= inner.startDate && inner.endDate <= outer.endDate;
+}
+
+export function overlaps(a: DateSpan, b: DateSpan): boolean {
+  return a.startDate <= b.endDate && b.startDate <= a.endDate;
+}
+
+export function nearestIn(span: DateSpan, date: IsoDate): IsoDate {
+  return clamp(date, span.startDate, span.endDate);
+}
+
+export function datesIn(span: DateSpan): IsoDate[] {
+  return monthsIn(span)
+    .flatMap(datesOfMonth)
+    .filter(date => holds(span, date));
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import type { DateSpan } from '../dates/dates';
+import { lengthOf } from '../dates/spans';
+import { MAX_DAYS } from '../leave/amounts';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_SPAN_DAYS = 60;
+
+export const idSchema = z.string().min(1).max(200);
+export const dateSchema = z.iso.date({ abort: true }).regex(/^20/, { abort: true });
+export const daysSchema = z.number().min(0).max(MAX_DAYS).multipleOf(0.01);
+
+export const nameSchema = z
+  .string()
+  .overwrite(text => text.replace(/\s+/g, ' ').trim())
+  .min(1, 'Give it a name')
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+
+export const weekdaysSchema = z
+  .array(z.int().min(0).max(6))
+  .min(1, 'Choose at least one working day')
+  .max(7);
+
+export function spanProblem(span: DateSpan, maxDays = MAX_SPAN_DAYS): string | undefined {
+  if (span.endDate < span.startDate) {
+    return 'The end is before the start';
+  }
+  const days = lengthOf(span);
+  return days > maxDays ? `That is ${days} days; the most is ${maxDays}` : undefined;
+}
+
+/** A schema refinement that reports a span's problem beside its end date. */
+export function soundSpan(maxDays?: number): (span: DateSpan, context: z.RefinementCtx) => void {
+  return (span, context) => {
+    const message = spanProblem(span, maxDays);
+    if (message) {
+      context.addIssue({ code: 'custom', path: ['endDate'], message });
+    }
+  };
+}
+
+export function listOf<Item extends z.ZodType<{ id: string }>>(item: Item): z.ZodArray<Item> {
+  return z
+    .array(item)
+    .refine(
+      items => new Set(items.map(({ id }) => id)).size === items.length,
+      'Two entries share an id',
+    );
+}

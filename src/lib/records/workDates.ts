@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { MAX_DAYS } from '../leave/amounts';
+import { dateSchema, idSchema, nameSchema, soundSpan } from './fields';
+
+const labelledSpanSchema = z.object({
+  id: idSchema,
+  label: nameSchema,
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
+
+export const companyHolidaySchema = labelledSpanSchema
+  .extend({
+    portion: z.enum(['full', 'half']),
+    repeatsYearly: z.boolean(),
+    /** No repeat starts on or after this date. */
+    stopsOn: dateSchema.optional(),
+  })
+  .superRefine(soundSpan())
+  .refine(
+    ({ repeatsYearly, startDate, endDate }) =>
+      !repeatsYearly || ![startDate, endDate].some(date => date.endsWith('-02-29')),
+    { path: ['endDate'], message: 'A yearly holiday can’t start or end on 29 February' },
+  );
+
+export const mustWorkSpanSchema = labelledSpanSchema.superRefine(soundSpan(MAX_DAYS));
+
+export type CompanyHoliday = z.infer<typeof companyHolidaySchema>;
+export type MustWorkSpan = z.infer<typeof mustWorkSpanSchema>;

@@ -1,0 +1,35 @@
+import { type DateSpan, daysBetween, type IsoDate, monthNumberOf } from '../dates/dates';
+
+/** The next trip in finished words, as Home's postcard and the widgets show it. */
+export interface TripFace {
+  id: string;
+  name: string;
+  /** "29 May – 6 Jun". */
+  dates: string;
+  /** "108 days to go", "tomorrow" or "away now". */
+  countdown: string;
+  imageKey: string;
+}
+
+export const NO_TRIP_FACE: Omit<TripFace, 'id'> = {
+  name: 'No trip planned',
+  dates: 'where to next?',
+  countdown: 'Explore',
+  imageKey: 'empty-trips',
+};
+
+export function countdownTo(trip: DateSpan, today: IsoDate): string {
+  const days = daysBetween(today, trip.startDate);
+  if (days <= 0) {
+    return 'away now';
+  }
+  return days === 1 ? 'tomorrow' : `${days} days to go`;
+}
+
+const SEASONS_FROM_DECEMBER = ['winter', 'spring', 'summer', 'autumn'];
+
+/** The picture for a trip with no place. */
+export function seasonImageKey(date: IsoDate, isSouthern: boolean): string {
+  const monthsSinceDecember = (monthNumberOf(date) + (isSouthern ? 6 : 0)) % 12;
+  return `season-${SEASONS_FROM_DECEMBER[Math.floor(monthsSinceDecember / 3)]}`;
+}

@@ -1,0 +1,36 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { Trip } from '../../lib/records/trip';
+import type { DeviceCalendar } from '../../services/deviceCalendar';
+import { selectTrips } from '../selectors/leave';
+import { backupRestored } from '../slices/backupRestored';
+import { noticeShown } from '../slices/runtime';
+import { calendarEventLinked, tripSaved } from '../slices/trips';
+import { eventFor } from '../thunks/deviceCalendar';
+import type { StartListening } from '../types';
+
+function hasEventChanged(trip: Trip, earlierTrips: Trip[]): boolean {
+  const earlier = earlierTrips.find(({ id }) => id === trip.id);
+  return earlier !== undefined && !shallowEqual(eventFor(trip), eventFor(earlier));
+}
+
+export function keepCalendarInStep(startListening: StartListening, calendar: DeviceCalendar): void {
+  startListening({
+    matcher: isAnyOf(tripSaved, backupRestored),
+    effect: async (_, { getState, getOriginalState, dispatch }) => {
+      const earlierTrips = selectTrips(getOriginalState());
+      try {
+        for (const trip of selectTrips(getState())) {
+          if (trip.calendarEventId && hasEventChanged(trip, earlierTrips)) {
+            const stillExists = await calendar.update(trip.calendarEventId, eventFor(trip));
+            if (!stillExists) {
+              dispatch(calendarEventLinked({ tripId: trip.id }));
+            }
+          }
+        }
+      } catch {
+        dispatch(noticeShown('Couldn’t update the event in your calendar'));
+      }
+    },
+  });
+}

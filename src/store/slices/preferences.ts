@@ -1,0 +1,23 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { toggled } from '../../lib/collections';
+import type { Preferences } from '../../lib/records/records';
+import { backupRestored } from './backupRestored';
+
+const initialState: Preferences = { theme: 'system', savedPlaceIds: [] };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    themeChosen(preferences, { payload }: PayloadAction<Preferences['theme']>) {
+      preferences.theme = payload;
+    },
+    savedPlaceToggled(preferences, { payload }: PayloadAction<string>) {
+      preferences.savedPlaceIds = toggled(preferences.savedPlaceIds, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(backupRestored, (_, { payload }) => payload.preferences),
+});
+
+export const { themeChosen, savedPlaceToggled } = preferencesSlice.actions;

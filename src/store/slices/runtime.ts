@@ -1,0 +1,65 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { IsoDate } from '../../lib/dates/dates';
+import { ALWAYS } from '../../lib/dates/history';
+
+export interface Unreadable {
+  key: string;
+  isFromNewerVersion: boolean;
+}
+
+interface Runtime {
+  today: IsoDate;
+  isLoaded: boolean;
+  unreadable: Unreadable[];
+  hasUnwrittenChanges: boolean;
+  notice?: { text: string };
+}
+
+const initialState: Runtime = {
+  today: ALWAYS,
+  isLoaded: false,
+  unreadable: [],
+  hasUnwrittenChanges: false,
+};
+
+/** What holds only while the app runs. None of it is stored. */
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState,
+  reducers: {
+    todayChanged(runtime, { payload }: PayloadAction<IsoDate>) {
+      runtime.today = payload;
+    },
+    storageLoaded(runtime) {
+      runtime.isLoaded = true;
+    },
+    readFailed(runtime, { payload }: PayloadAction<Unreadable>) {
+      runtime.unreadable.push(payload);
+    },
+    unreadableGivenUp(runtime) {
+      runtime.unreadable = [];
+    },
+    writeSettled(runtime, { payload: succeeded }: PayloadAction<boolean>) {
+      runtime.hasUnwrittenChanges = !succeeded;
+    },
+    noticeShown(runtime, { payload }: PayloadAction<string>) {
+      runtime.notice = { text: payload };
+    },
+    noticeDismissed(runtime) {
+      runtime.notice = undefined;
+    },
+  },
+});
+
+export const {
+  todayChanged,
+  storageLoaded,
+  readFailed,
+  unreadableGivenUp,
+  writeSettled,
+  noticeShown,
+  noticeDismissed,
+} = runtimeSlice.actions;
+
+export const appResumed = createAction('runtime/appResumed');
+export const appLeft = createAction('runtime/appLeft');

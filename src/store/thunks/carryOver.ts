@@ -1,0 +1,49 @@
+import { nanoid } from '@reduxjs/toolkit';
+import {
+  type CarryOverQuestion,
+  type CarryOverTerms,
+  confirmedCarryOver,
+  offeredCarryOver,
+} from '../../lib/leave/carryOver';
+import { type LeaveYear, yearBefore } from '../../lib/leave/leaveYear';
+import { selectLeaveYear, selectLedger, selectToday } from '../selectors/leave';
+import { adjustmentSaved, carryOverAnswered, carryOverEntered } from '../slices/profile';
+import type { AppThunk } from '../types';
+import { commit } from './commit';
+
+/** Entering the current year's carry-over also answers Home's question about it. */
+export function enterCarryOver(year: LeaveYear, terms: CarryOverTerms): AppThunk {
+  return (dispatch, getState) => {
+    const today = selectToday(getState());
+    const entry = carryOverEntered(
+      confirmedCarryOver(selectLedger(getState()), year, terms, today),
+    );
+    const isCurrent = year === selectLeaveYear(getState());
+    dispatch(commit(isCurrent ? [entry, carryOverAnswered(today)] : [entry]));
+  };
+}
+
+export function acceptCarryOverOffer({ kind, year, remainder }: CarryOverQuestion): AppThunk {
+  return (dispatch, getState) => {
+    if (kind !== 'overdrawn') {
+      dispatch(enterCarryOver(year, offeredCarryOver(selectLedger(getState()), year)));
+      return;
+    }
+    const today = selectToday(getState());
+    const note = `Overdrawn in ${yearBefore(year).name}`;
+    const deduction = adjustmentSaved({ id: nanoid(), date: today, days: remainder, note });
+    dispatch(commit([deduction, carryOverAnswered(today)]));
+  };
+}
+
+/** Leaves the figures as they are, and stops Home asking. */
+export function declineCarryOverOffer({ kind, year }: CarryOverQuestion): AppThunk {
+  return (dispatch, getState) => {
+    if (kind !== 'lower') {
+      dispatch(commit([carryOverAnswered(selectToday(getState()))]));
+      return;
+    }
+    const { carryOvers, carriedOver } = selectLedger(getState()).accountFor(year);
+    dispatch(enterCarryOver(year, { ...carryOvers[0], carryOverDays: carriedOver }));
+  };
+}

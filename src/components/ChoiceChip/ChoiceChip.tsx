@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { corners, sizes, space, type Tone, tones } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
+
+interface ChoiceChipProps {
+  label: string;
+  spokenLabel?: string;
+  selected: boolean;
+  onPress(): void;
+  /** Shown after the label. */
+  icon?: IconName;
+  /** How it looks when not selected. */
+  tone?: Tone;
+}
+
+/** A pill that turns green when chosen. */
+export function ChoiceChip(props: ChoiceChipProps): ReactNode {
+  const { label, spokenLabel = label, selected, onPress, icon, tone = 'card' } = props;
+  const ink = selected ? 'onSolid' : 'secondary';
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      aria-selected={selected}
+      fill={selected ? 'solid' : tones[tone].fill}
+      onPress={onPress}
+      style={styles.chip}>
+      <AppText variant="control" color={ink} style={styles.label}>
+        {label}
+      </AppText>
+      {icon && <Icon name={icon} color={ink} size={16} />}
+    </Touchable>
+  );
+}
+
+/** A line of chips that scrolls out to the page's edges. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: sizes.target,
+    paddingHorizontal: space.lg,
+    borderRadius: corners.pill,
+  },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
+
+/** What a form gives each of its inputs. */
+export interface Input<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error?: string;
+}
+
+interface FieldProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above an input, and its error below. */
+export function Field({ label, error, children }: FieldProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      <AppText variant="caption" style={styles.label} aria-hidden>
+        {label}
+      </AppText>
+      {children}
+      {error !== undefined && <Problem>{error}</Problem>}
+    </View>
+  );
+}
+
+/** An error message, which a screen reader speaks as it appears. */
+export function Problem({ children }: { children: string }): ReactNode {
+  useAnnouncement(children);
+  return (
+    <AppText role="alert" variant="control" color="error">
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  label: { marginLeft: space.xs },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../AppText';
+
+interface HeadlineProps {
+  children: string;
+  variant?: 'title' | 'display';
+  mark?: '.' | '?';
+}
+
+/** A large title that ends in a green mark. */
+export function Headline({ children, variant = 'title', mark = '.' }: HeadlineProps): ReactNode {
+  return (
+    <AppText role="heading" aria-label={children} variant={variant} boxed>
+      {children}
+      <AppText variant={variant} color="graphic" boxed>
+        {mark}
+      </AppText>
+    </AppText>
+  );
+}

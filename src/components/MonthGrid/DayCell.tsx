@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type DateSpan, dayOfMonth, type IsoDate, yearOf } from '../../lib/dates/dates';
+import type { DateWords } from '../../lib/dates/dateWords';
+import { holds } from '../../lib/dates/spans';
+import type { DayMark } from '../../lib/leave/dayMarks';
+import { dayLooks, weekShare } from '../../theme/dayLooks';
+import { useColors } from '../../theme/ThemeProvider';
+import { corners } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
+
+export const DAY_HEIGHT = 46;
+
+const SIGN_ICONS: Record<NonNullable<DayMark['sign']>, IconName> = {
+  half: 'circle-half-full',
+  mustWork: 'briefcase',
+  company: 'office-building',
+};
+
+interface DayCellProps {
+  mark: DayMark;
+  words: DateWords;
+  selection?: DateSpan;
+  bounds: DateSpan;
+  onPress(date: IsoDate): void;
+}
+
+function spoken({ date, kind, sign, notes, isToday }: DayMark, words: DateWords): string {
+  const facts = [
+    `${words.weekday(date)} ${yearOf(date)}`,
+    isToday && 'today',
+    ...notes,
+    (kind === 'leave' || kind === 'weekend') && kind,
+    sign === 'half' && 'half day',
+  ];
+  return facts.filter(Boolean).join(', ');
+}
+
+/** One day of a month. The two ends of a selection are outlined. */
+export function DayCell({ mark, words, selection, bounds, onPress }: DayCellProps): ReactNode {
+  const colors = useColors();
+  const { date, kind, sign } = mark;
+  const { fill, ink, text } = dayLooks[kind];
+  const isEnd = date === selection?.startDate || date === selection?.endDate;
+  return (
+    <Touchable
+      aria-label={spoken(mark, words)}
+      aria-selected={selection !== undefined && holds(selection, date)}
+      fill={fill}
+      disabled={!holds(bounds, date)}
+      onPress={() => onPress(date)}
+      style={[styles.cell, { borderColor: isEnd ? colors.text : colors.card }]}>
+      <AppText variant="label" color={ink} style={text} boxed>
+        {dayOfMonth(date)}
+      </AppText>
+      {sign && (
+        <View style={styles.sign}>
+          <Icon name={SIGN_ICONS[sign]} color={ink} size={10} />
+        </View>
+      )}
+      {mark.isToday && <View style={[styles.today, { backgroundColor: colors[ink] }]} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    width: weekShare(1),
+    height: DAY_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: corners.sm,
+  },
+  sign: { position: 'absolute', top: 2, right: 3 },
+  today: { position: 'absolute', bottom: 4, width: 5, height: 5, borderRadius: corners.pill },
+});

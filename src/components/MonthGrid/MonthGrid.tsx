@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  type DateSpan,
+  dayOfMonth,
+  type IsoDate,
+  type IsoMonth,
+  monthOf,
+  weekStartingOn,
+} from '../../lib/dates/dates';
+import { type DateWords, weekdayName } from '../../lib/dates/dateWords';
+import { type DayMark, leadingCells, weekCount } from '../../lib/leave/dayMarks';
+import { weekShare } from '../../theme/dayLooks';
+import { AppText } from '../AppText';
+import { DAY_HEIGHT, DayCell } from './DayCell';
+
+const HEADER_HEIGHT = 26;
+
+interface MonthGridProps {
+  marks: DayMark[];
+  firstWeekday: number;
+  words: DateWords;
+  selection?: DateSpan;
+  /** Days outside it can't be tapped. */
+  bounds: DateSpan;
+  onPress(date: IsoDate): void;
+}
+
+/** One month of finger-sized days, for the Calendar and every date field. */
+export function MonthGrid({ marks, firstWeekday, ...cellProps }: MonthGridProps): ReactNode {
+  const blanks = leadingCells(monthOf(marks[0].date), firstWeekday);
+  return (
+    <View style={styles.grid}>
+      {weekStartingOn(firstWeekday).map(weekday => (
+        <AppText key={weekday} variant="caption" style={styles.weekday} centred boxed aria-hidden>
+          {weekdayName(weekday)[0]}
+        </AppText>
+      ))}
+      <View style={{ width: weekShare(blanks) }} />
+      {marks.map(mark => (
+        <DayCell key={mark.date} mark={mark} {...cellProps} />
+      ))}
+    </View>
+  );
+}
+
+export function monthGridHeight(month: IsoMonth, firstWeekday: number): number {
+  return HEADER_HEIGHT + weekCount(month, firstWeekday) * DAY_HEIGHT;
+}
+
+/** How far a date's week lies below its month's first week. */
+export function weekOffset(date: IsoDate, firstWeekday: number): number {
+  const cell = leadingCells(monthOf(date), firstWeekday) + dayOfMonth(date) - 1;
+  return Math.floor(cell / 7) * DAY_HEIGHT;
+}
+
+export const TALLEST_MONTH_GRID = HEADER_HEIGHT + 6 * DAY_HEIGHT;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  weekday: { width: weekShare(1), height: HEADER_HEIGHT },
+});

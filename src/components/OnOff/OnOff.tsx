@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { useColors } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+
+interface OnOffProps {
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The platform's switch in the app's colours. */
+export function OnOff({ label, value, onChange }: OnOffProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      hitSlop={space.md}
+      thumbColor={colors.onSolid}
+      trackColor={{ false: colors.faint, true: colors.graphic }}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { Modal } from 'react-native';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Page, usePagePadding } from '../Page';
+import { PageHeader } from '../PageHeader';
+import { Row } from '../Row';
+import { SearchField } from '../SearchField';
+import { PictureTile } from '../Tile';
+
+export interface PickerOption<Value> {
+  value: Value;
+  title: string;
+  caption?: string;
+  imageKey?: string;
+}
+
+export interface PickerProps<Value> {
+  label: string;
+  value: Value | undefined;
+  search(query: string): PickerOption<Value>[];
+  onChange(value: Value): void;
+  onClose(): void;
+}
+
+/** A full-screen list of options under a search field. */
+export function Picker<Value>({
+  label,
+  value,
+  search,
+  onChange,
+  onClose,
+}: PickerProps<Value>): ReactNode {
+  const [query, setQuery] = useState('');
+  const padding = usePagePadding();
+
+  function choose(option: PickerOption<Value>): void {
+    onChange(option.value);
+    onClose();
+  }
+
+  const header = (
+    <>
+      <PageHeader title={label} onBack={onClose} />
+      <SearchField label="Search" value={query} onChange={setQuery} />
+    </>
+  );
+
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      <Page header={header}>
+        <FlashList
+          data={search(query)}
+          keyExtractor={option => String(option.value)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={padding}
+          ListEmptyComponent={
+            <AppText color="secondary" centred>
+              Nothing matches. Try another spelling.
+            </AppText>
+          }
+          renderItem={({ item }) => (
+            <Row
+              title={item.title}
+              caption={item.caption}
+              tile={item.imageKey !== undefined && <PictureTile imageKey={item.imageKey} />}
+              trailing={item.value === value && <Icon name="check" color="accent" />}
+              onPress={() => choose(item)}
+            />
+          )}
+        />
+      </Page>
+    </Modal>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { timings } from '../../animations/timings';
+import { useEased } from '../../animations/useEased';
+import { useColors } from '../../theme/ThemeProvider';
+import { corners, shadows, space } from '../../theme/tokens';
+import { PageHeader } from '../PageHeader';
+import { RoundButton } from '../RoundButton';
+import { Surface } from '../Surface';
+import { useAnnouncement } from '../useAnnouncement';
+
+const RISE = 120;
+
+interface SheetProps {
+  title: string;
+  caption?: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A card that rises from the bottom edge, leaving what is above it usable. */
+export function Sheet({ title, caption, onClose, children }: SheetProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const risen = useEased(1, timings.sheet);
+  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - risen.get()) * RISE }] }));
+  useAnnouncement(caption && `${title}, ${caption}`);
+  const close = <RoundButton icon="close" label="Close" tone="sunken" onPress={onClose} />;
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }, rise]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <PageHeader title={title} caption={caption} action={close} />
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** A sheet over a dimmed screen. A tap outside it, or Android's back button, closes it. */
+export function ModalSheet(props: SheetProps): ReactNode {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+      <Surface fill="scrim" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={styles.outside} />
+        <Sheet {...props} />
+      </Surface>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: '12%' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    ...shadows.high,
+  },
+  content: { padding: space.gutter, paddingBottom: space.md, gap: space.sm },
+});

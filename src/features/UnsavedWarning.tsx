@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from '../components/Banner';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { commit } from '../store/thunks/commit';
+import { space } from '../theme/tokens';
+
+/** Stays above every screen for as long as a change is not stored. */
+export function UnsavedWarning(): ReactNode {
+  const dispatch = useAppDispatch();
+  const hasUnwrittenChanges = useAppSelector(state => state.runtime.hasUnwrittenChanges);
+  if (!hasUnwrittenChanges) {
+    return null;
+  }
+  return (
+    <SafeAreaView edges={['top']} aria-live="assertive" style={styles.place}>
+      <Banner
+        icon="content-save-alert-outline"
+        tone="error"
+        text="Your last change isn’t saved. Free some space, then tap to try again."
+        onPress={() => dispatch(commit([], 'Everything is saved'))}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Inline } from '../components/Inline';
+import { MiniMonth } from '../components/MiniMonth';
+import { Panel } from '../components/Panel';
+import { Touchable } from '../components/Touchable';
+import { useAppSelector } from '../hooks/store';
+import { type IsoMonth, monthNumberOf, monthsIn } from '../lib/dates/dates';
+import { monthAndYear, shortMonthName } from '../lib/dates/dateWords';
+import { overlaps, wholeMonth } from '../lib/dates/spans';
+import { type DayKind, type DayMark, markDays } from '../lib/leave/dayMarks';
+import type { LeaveYear } from '../lib/leave/leaveYear';
+import type { TripPlan } from '../lib/records/trip';
+import { countOf } from '../lib/text/plural';
+import {
+  selectCalendar,
+  selectConventions,
+  selectMustWorkSpans,
+  selectToday,
+} from '../store/selectors/leave';
+import { space } from '../theme/tokens';
+
+interface YearGridProps {
+  year: LeaveYear;
+  trips: TripPlan[];
+  onPressMonth(month: IsoMonth): void;
+}
+
+function spoken(month: IsoMonth, marks: DayMark[]): string {
+  const count = (...kinds: DayKind[]): number =>
+    marks.filter(({ kind }) => kinds.includes(kind)).length;
+  const holidays = countOf(count('publicHoliday', 'companyHoliday'), 'holiday');
+  return `${monthAndYear(month)}: ${holidays}, leave on ${countOf(count('leave'), 'day')}`;
+}
+
+/** A whole leave year at a glance, with its key. */
+export function YearGrid({ year, trips, onPressMonth }: YearGridProps): ReactNode {
+  const calendar = useAppSelector(selectCalendar);
+  const today = useAppSelector(selectToday);
+  const { firstWeekday } = useAppSelector(selectConventions);
+  const hasMustWork = useAppSelector(selectMustWorkSpans).some(span => overlaps(span, year));
+  return (
+    <>
+      <Panel flush style={styles.months}>
+        {monthsIn(year).map(month => {
+          const inMonth = trips.filter(trip => overlaps(trip, wholeMonth(month)));
+          const marks = markDays(calendar.daysOfMonth(month), inMonth, today);
+          return (
+            <Touchable
+              key={month}
+              aria-label={spoken(month, marks)}
+              onPress={() => onPressMonth(month)}
+              style={styles.month}>
+              <AppText variant="control" style={styles.name} boxed>
+                {shortMonthName(monthNumberOf(month))}
+              </AppText>
+              <MiniMonth marks={marks} firstWeekday={firstWeekday} />
+            </Touchable>
+          );
+        })}
+      </Panel>
+      <Inline gap={6} wrap aria-hidden>
+        <Badge label="leave" tone="solid" />
+        <Badge label="public holiday" tone="holiday" underlined />
+        <Badge label="company" tone="company" underlined />
+        <Badge label="weekend" tone="sunken" />
+        {hasMustWork && <Badge label="must work" tone="error" icon="briefcase" />}
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', flexWrap: 'wrap', padding: 6, paddingVertical: space.sm },
+  month: { width: '33.33%', padding: space.xs },
+  name: { margin: 2 },
+});

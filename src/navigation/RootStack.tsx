@@ -1,0 +1,67 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../hooks/store';
+import { PlanYearScreen } from '../screens/breaks/PlanYearScreen';
+import { PlaceScreen } from '../screens/explore/PlaceScreen';
+import { CompanyHolidayScreen } from '../screens/holidays/CompanyHolidayScreen';
+import { MustWorkListScreen } from '../screens/holidays/MustWorkListScreen';
+import { MustWorkScreen } from '../screens/holidays/MustWorkScreen';
+import { MyHolidaysScreen } from '../screens/holidays/MyHolidaysScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { BackupScreen } from '../screens/settings/BackupScreen';
+import { HomeCityScreen } from '../screens/settings/HomeCityScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TipJarScreen } from '../screens/settings/TipJarScreen';
+import { WidgetsScreen } from '../screens/settings/WidgetsScreen';
+import { WorkingWeekScreen } from '../screens/settings/WorkingWeekScreen';
+import { WorkplaceScreen } from '../screens/settings/WorkplaceScreen';
+import { YearStartScreen } from '../screens/settings/YearStartScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { AdjustmentScreen } from '../screens/statement/AdjustmentScreen';
+import { AllowanceScreen } from '../screens/statement/AllowanceScreen';
+import { AlreadyUsedScreen } from '../screens/statement/AlreadyUsedScreen';
+import { CarryOverScreen } from '../screens/statement/CarryOverScreen';
+import { StatementScreen } from '../screens/statement/StatementScreen';
+import { TripScreen } from '../screens/trips/TripScreen';
+import { selectSetupComplete } from '../store/selectors/app';
+import type { RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** Setup until there is a profile; then the tabs, with the detail screens that cover them. */
+export function RootStack(): ReactNode {
+  const setupComplete = useAppSelector(selectSetupComplete);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {setupComplete ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Trip" component={TripScreen} getId={({ params }) => params.tripId} />
+          <Stack.Screen name="Place" component={PlaceScreen} />
+          <Stack.Screen name="PlanYear" component={PlanYearScreen} />
+          <Stack.Screen name="Statement" component={StatementScreen} />
+          <Stack.Screen name="Allowance" component={AllowanceScreen} />
+          <Stack.Screen name="CarryOver" component={CarryOverScreen} />
+          <Stack.Screen name="Adjustment" component={AdjustmentScreen} />
+          <Stack.Screen name="AlreadyUsed" component={AlreadyUsedScreen} />
+          <Stack.Screen name="MyHolidays" component={MyHolidaysScreen} />
+          <Stack.Screen name="CompanyHoliday" component={CompanyHolidayScreen} />
+          <Stack.Screen name="MustWorkList" component={MustWorkListScreen} />
+          <Stack.Screen name="MustWork" component={MustWorkScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Workplace" component={WorkplaceScreen} />
+          <Stack.Screen name="WorkingWeek" component={WorkingWeekScreen} />
+          <Stack.Screen name="YearStart" component={YearStartScreen} />
+          <Stack.Screen name="HomeCity" component={HomeCityScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Widgets" component={WidgetsScreen} />
+          <Stack.Screen name="TipJar" component={TipJarScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Setup" component={SetupScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Surface } from '../components/Surface';
+import { useServices } from '../context/ServicesContext';
+import { Notice } from '../features/Notice';
+import { UnsavedWarning } from '../features/UnsavedWarning';
+import { useAppSelector } from '../hooks/store';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { selectIsLoaded, selectIsOpen, selectPreferences } from '../store/selectors/app';
+import { ThemeProvider, useColors } from '../theme/ThemeProvider';
+import { deepLinks } from './deepLinks';
+import { RootStack } from './RootStack';
+
+interface ShellProps {
+  onReadAgain(): void;
+}
+
+/** Shows nothing until the stored state is read, and then the app or the recovery screen. */
+export function Shell({ onReadAgain }: ShellProps): ReactNode {
+  const theme = useAppSelector(state => selectPreferences(state).theme);
+  const isLoaded = useAppSelector(selectIsLoaded);
+  const isOpen = useAppSelector(selectIsOpen);
+  useAppLifecycle();
+  return (
+    <ThemeProvider theme={theme}>
+      <Surface fill="page" style={styles.fill}>
+        <UnsavedWarning />
+        {isLoaded && (isOpen ? <Screens /> : <RecoveryScreen onReadAgain={onReadAgain} />)}
+        <Notice />
+      </Surface>
+    </ThemeProvider>
+  );
+}
+
+function Screens(): ReactNode {
+  const { links } = useServices();
+  const colors = { ...DefaultTheme.colors, background: useColors().page };
+  return (
+    <NavigationContainer linking={deepLinks(links.appPrefixes)} theme={{ ...DefaultTheme, colors }}>
+      <RootStack />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

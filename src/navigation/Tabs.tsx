@@ -1,0 +1,49 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { FloatingTabs } from '../components/FloatingTabs';
+import type { IconName } from '../components/Icon';
+import { BreaksScreen } from '../screens/breaks/BreaksScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { TripsScreen } from '../screens/trips/TripsScreen';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<string, IconName> = {
+  Home: 'home-variant-outline',
+  Calendar: 'calendar-blank-outline',
+  Breaks: 'weather-sunset',
+  Explore: 'compass-outline',
+  Trips: 'bag-suitcase-outline',
+};
+
+function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  // A screen sets this option only to hide the bar, while its own sheet is up.
+  if (descriptors[state.routes[state.index].key].options.tabBarStyle) {
+    return null;
+  }
+  const tabs = state.routes.map((route, index) => ({
+    label: route.name,
+    icon: ICONS[route.name],
+    isActive: index === state.index,
+    onPress: () => navigation.navigate(route.name, route.params),
+  }));
+  return <FloatingTabs tabs={tabs} />;
+}
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Breaks" component={BreaksScreen} />
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,65 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BreakSize } from '../lib/breaks/findBreaks';
+import type { IsoDate } from '../lib/dates/dates';
+import type { Adjustment } from '../lib/records/profile';
+import type { CompanyHoliday, MustWorkSpan } from '../lib/records/workDates';
+import type { TripIdea } from '../lib/trips/newTrip';
+
+/** A leave year, named by any of its days. */
+interface InYear {
+  date: IsoDate;
+}
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: { idea?: TripIdea } | undefined;
+  Breaks: { size?: BreakSize } | undefined;
+  Explore: { idea?: TripIdea } | undefined;
+  Trips: undefined;
+};
+
+export type RootRoutes = {
+  Setup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without a trip's id it starts a new one, to the place if one is given. */
+  Trip: { tripId?: string; placeId?: string };
+  /** With the dates, or else the month, that the user has already chosen. */
+  Place: { placeId: string; idea?: TripIdea; month?: number };
+  PlanYear: undefined;
+  Statement: undefined;
+  Allowance: InYear;
+  CarryOver: InYear;
+  Adjustment: InYear & { adjustment?: Adjustment };
+  AlreadyUsed: undefined;
+  MyHolidays: InYear;
+  CompanyHoliday: InYear & { holiday?: CompanyHoliday };
+  MustWorkList: undefined;
+  MustWork: { span?: MustWorkSpan };
+  Settings: undefined;
+  Workplace: undefined;
+  WorkingWeek: undefined;
+  YearStart: undefined;
+  HomeCity: undefined;
+  Backup: undefined;
+  Widgets: undefined;
+  TipJar: undefined;
+  About: { topic: 'estimates' | 'privacy' | 'credits' };
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<RootRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { ChipScroller, ChoiceChip } from '../../components/ChoiceChip';
+import { EmptyState } from '../../components/EmptyState';
+import { Page, usePagePadding } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import { PillButton } from '../../components/PillButton';
+import { useAppSelector } from '../../hooks/store';
+import { SIZE_NAMES } from '../../lib/breaks/breakWords';
+import { BREAK_SIZES } from '../../lib/breaks/findBreaks';
+import { cardsOfSize } from '../../lib/breaks/suggestions';
+import { remainingWords } from '../../lib/leave/balance';
+import { yearAfter } from '../../lib/leave/leaveYear';
+import { countOf } from '../../lib/text/plural';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectSuggestions } from '../../store/selectors/home';
+import { selectBalance } from '../../store/selectors/leave';
+import { space } from '../../theme/tokens';
+import { PlanYearLink } from './PlanYearLink';
+import { SuggestionCard } from './SuggestionCard';
+
+export function BreaksScreen({ navigation, route }: TabScreenProps<'Breaks'>): ReactNode {
+  const suggestions = useAppSelector(selectSuggestions);
+  const { year, remaining } = useAppSelector(selectBalance);
+  const padding = usePagePadding();
+  const size = route.params?.size;
+  const caption =
+    remaining > 0 ? `${countOf(remaining, 'day')} to spend` : remainingWords(remaining);
+
+  const top = (
+    <View style={styles.top}>
+      <PlanYearLink onPress={() => navigation.navigate('PlanYear')} />
+      {remaining <= 0 && (
+        <Banner
+          icon="calendar-arrow-right"
+          text={`No leave left in ${year.name}. These breaks come out of ${yearAfter(year).name}.`}
+        />
+      )}
+      <ChipScroller>
+        {[undefined, ...BREAK_SIZES].map(option => (
+          <ChoiceChip
+            key={option ?? 'any'}
+            label={option ? SIZE_NAMES[option] : 'Any'}
+            selected={option === size}
+            onPress={() => navigation.setParams({ size: option })}
+          />
+        ))}
+      </ChipScroller>
+    </View>
+  );
+
+  const empty = size ? (
+    <EmptyState
+      imageKey="empty-breaks"
+      title="None of that length"
+      text="Your balance or your trips leave no room for one.">
+      <PillButton
+        label="Show any length"
+        compact
+        onPress={() => navigation.setParams({ size: undefined })}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      imageKey="empty-breaks"
+      title="No breaks to suggest"
+      text="No coming holiday can be stretched with the days you have.">
+      <PillButton
+        label="Pick your own dates"
+        compact
+        onPress={() => navigation.navigate('Calendar')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Page header={<PageHeader title="Breaks for you" caption={caption} />}>
+      <FlashList
+        data={size ? cardsOfSize(suggestions, size) : suggestions.cards}
+        renderItem={({ item }) => <SuggestionCard card={item} />}
+        keyExtractor={card => card.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={padding}
+        ListHeaderComponent={top}
+        ListEmptyComponent={empty}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.cardGap, marginBottom: space.cardGap },
+});

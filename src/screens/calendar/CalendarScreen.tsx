@@ -1,0 +1,102 @@
+import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Stretch } from '../../components/Inline';
+import { Page } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import { RoundButton } from '../../components/RoundButton';
+import { Segments } from '../../components/Segments';
+import { YearSwitcher } from '../../features/YearSwitcher';
+import { useAppSelector } from '../../hooks/store';
+import { useShownYear } from '../../hooks/useShownYear';
+import type { IsoDate, IsoMonth } from '../../lib/dates/dates';
+import { wholeMonth } from '../../lib/dates/spans';
+import { balanceOn, remainingWords } from '../../lib/leave/balance';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectLedger, selectToday } from '../../store/selectors/leave';
+import { CostSheet } from './CostSheet';
+import { MonthsView } from './MonthsView';
+import { useSelection } from './useSelection';
+import { YearView } from './YearView';
+
+const VIEWS = { year: 'Year', months: 'Months' };
+
+interface Shown {
+  view: keyof typeof VIEWS;
+  /** Where the Months view opens. */
+  date?: IsoDate;
+}
+
+export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactNode {
+  const ledger = useAppSelector(selectLedger);
+  const today = useAppSelector(selectToday);
+  const [year, showYearOf] = useShownYear();
+  const [shown, setShown] = useState<Shown>({ view: 'year' });
+  const { idea, awaitsEnd, tapDay, select } = useSelection();
+  const preview = route.params?.idea;
+  const hasSheet = idea !== undefined;
+
+  useLayoutEffect(() => {
+    if (preview) {
+      select(preview);
+      showYearOf(preview.startDate);
+      setShown({ view: 'months', date: preview.startDate });
+      navigation.setParams({ idea: undefined });
+    }
+  }, [preview, select, showYearOf, navigation]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: hasSheet ? { display: 'none' } : undefined });
+  }, [hasSheet, navigation]);
+
+  function openMonth(month: IsoMonth): void {
+    setShown({ view: 'months', date: wholeMonth(month).startDate });
+  }
+
+  const { remaining } = balanceOn(ledger.accountFor(year), today);
+  const openHolidays = (): void => navigation.navigate('MyHolidays', { date: year.startDate });
+  const header = (
+    <>
+      <PageHeader
+        title="Calendar"
+        caption={`${year.name} · ${remainingWords(remaining)}`}
+        action={
+          <RoundButton icon="office-building-outline" label="My holidays" onPress={openHolidays} />
+        }
+      />
+      <Inline>
+        <Stretch>
+          <Segments
+            label="View"
+            options={VIEWS}
+            value={shown.view}
+            onChange={view => setShown({ view, date: idea?.startDate })}
+          />
+        </Stretch>
+        <YearSwitcher year={year} onChange={showYearOf} />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Page header={header}>
+      <View style={styles.calendar}>
+        {shown.view === 'year' ? (
+          <YearView year={year} idea={idea} onPressMonth={openMonth} />
+        ) : (
+          <MonthsView
+            key={year.startDate}
+            year={year}
+            focus={shown}
+            idea={idea}
+            onTapDay={tapDay}
+          />
+        )}
+      </View>
+      {idea && <CostSheet idea={idea} awaitsEnd={awaitsEnd} onChange={select} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { flex: 1, minHeight: 140 },
+});

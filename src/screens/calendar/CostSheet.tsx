@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Inline } from '../../components/Inline';
+import { PillButton } from '../../components/PillButton';
+import { Sheet } from '../../components/Sheet';
+import { RefusalNote } from '../../features/trips/RefusalNote';
+import { useSaveTrip } from '../../features/trips/useSaveTrip';
+import { useAppSelector } from '../../hooks/store';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { unique } from '../../lib/collections';
+import { lengthOf } from '../../lib/dates/spans';
+import { notesOn } from '../../lib/leave/dayMarks';
+import { occasionOf } from '../../lib/leave/holidayNames';
+import { countOf } from '../../lib/text/plural';
+import { planFor, type TripIdea } from '../../lib/trips/newTrip';
+import { quoteTrip } from '../../lib/trips/quote';
+import { quoteWords } from '../../lib/trips/quoteWords';
+import { selectQuoteContext } from '../../store/selectors/leave';
+import { selectPlaceSummary } from '../../store/selectors/places';
+import { EndStepper } from './EndStepper';
+
+interface CostSheetProps {
+  idea: TripIdea;
+  awaitsEnd?: boolean;
+  /** Called with nothing to close the sheet. */
+  onChange(idea: TripIdea | undefined): void;
+}
+
+/** What the selected dates would cost, before they become a trip. */
+export function CostSheet({ idea, awaitsEnd, onChange }: CostSheetProps): ReactNode {
+  const openTab = useOpenTab();
+  const saveTrip = useSaveTrip();
+  const oneAtATime = useOneAtATime();
+  const context = useAppSelector(selectQuoteContext);
+  const place = useAppSelector(state => selectPlaceSummary(state, idea.placeId));
+  const close = (): void => onChange(undefined);
+  useAndroidBack(close);
+
+  const days = context.ledger.calendar.daysIn(idea);
+  const plan = planFor({ ...idea, name: place?.name ?? idea.name ?? occasionOf(days) });
+  const quote = quoteTrip(plan, context);
+  const notes = unique(days.flatMap(notesOn));
+
+  async function add(): Promise<void> {
+    if (await saveTrip(plan)) {
+      close();
+    }
+  }
+
+  return (
+    <Sheet
+      title={`${countOf(lengthOf(idea), 'day')} off`}
+      caption={quoteWords(quote, context.today)}
+      onClose={close}>
+      {(place || quote.rescuedDays > 0) && (
+        <Inline wrap>
+          {place && <Badge label={place.name} icon="map-marker" />}
+          {quote.rescuedDays > 0 && (
+            <Badge label={`saves ${quote.rescuedDays} expiring`} tone="holiday" />
+          )}
+        </Inline>
+      )}
+      {notes.length > 0 && (
+        <AppText variant="control" color="holiday" numberOfLines={2}>
+          {notes.join(' · ')}
+        </AppText>
+      )}
+      <EndStepper end="startDate" label="from" idea={idea} onChange={onChange} />
+      <EndStepper
+        end="endDate"
+        label={awaitsEnd ? 'to · tap the last day' : 'to'}
+        idea={idea}
+        onChange={onChange}
+      />
+      <RefusalNote refusal={quote.refusal} />
+      <Inline>
+        <PillButton
+          label="Where to go"
+          tone="accent"
+          onPress={() => openTab({ screen: 'Explore', params: { idea } })}
+        />
+        <PillButton label="Add trip" onPress={() => oneAtATime(add)} />
+      </Inline>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { MonthGrid, monthGridHeight } from '../../components/MonthGrid';
+import { Panel } from '../../components/Panel';
+import { useAppSelector } from '../../hooks/store';
+import type { IsoDate, IsoMonth } from '../../lib/dates/dates';
+import { monthAndYear } from '../../lib/dates/dateWords';
+import { holds, overlaps, wholeMonth } from '../../lib/dates/spans';
+import { markDays } from '../../lib/leave/dayMarks';
+import { planFor } from '../../lib/trips/newTrip';
+import {
+  selectConventions,
+  selectQuoteContext,
+  selectSelectableDates,
+} from '../../store/selectors/leave';
+import { space } from '../../theme/tokens';
+
+const TITLE_HEIGHT = 40;
+
+interface MonthCardProps {
+  month: IsoMonth;
+  /** The ends of the selection, if it touches this month. */
+  from?: IsoDate;
+  to?: IsoDate;
+  onTapDay(date: IsoDate): void;
+}
+
+/** One month of the Months view. A tap on a trip opens it; a tap on any other day selects. */
+export const MonthCard = memo(function Month({
+  month,
+  from,
+  to,
+  onTapDay,
+}: MonthCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { ledger, today, words } = useAppSelector(selectQuoteContext);
+  const bounds = useAppSelector(selectSelectableDates);
+  const { firstWeekday } = useAppSelector(selectConventions);
+  const trips = ledger.trips.filter(trip => overlaps(trip, wholeMonth(month)));
+  const selection =
+    from && to ? planFor({ startDate: from, endDate: to, name: 'new trip' }) : undefined;
+
+  function press(date: IsoDate): void {
+    const trip = trips.find(other => holds(other, date));
+    if (trip) {
+      navigation.navigate('Trip', { tripId: trip.id });
+    } else {
+      onTapDay(date);
+    }
+  }
+
+  return (
+    <Panel flush style={styles.card}>
+      <AppText role="heading" variant="heading" style={styles.title} boxed>
+        {monthAndYear(month)}
+      </AppText>
+      <MonthGrid
+        marks={markDays(
+          ledger.calendar.daysOfMonth(month),
+          selection ? [...trips, selection] : trips,
+          today,
+        )}
+        firstWeekday={firstWeekday}
+        words={words}
+        selection={selection}
+        bounds={bounds}
+        onPress={press}
+      />
+    </Panel>
+  );
+});
+
+export function monthCardHeight(month: IsoMonth, firstWeekday: number): number {
+  return 2 * space.sm + TITLE_HEIGHT + monthGridHeight(month, firstWeekday) + space.cardGap;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm, marginBottom: space.cardGap },
+  title: { height: TITLE_HEIGHT, padding: space.sm },
+});

@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Headline } from '../../components/Headline';
+import { Hero } from '../../components/Hero';
+import { Inline } from '../../components/Inline';
+import { ScrollPage } from '../../components/Page';
+import { PillButton } from '../../components/PillButton';
+import { countryName } from '../../data/countries';
+import { useAppSelector, useAppStore } from '../../hooks/store';
+import { useOpenFlights } from '../../hooks/useOpenFlights';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { cheapestStay } from '../../lib/places/cheapestStay';
+import { BREAK_TYPE_NAMES } from '../../lib/places/placeWords';
+import { estimateRoute } from '../../lib/places/routeEstimate';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectQuoteContext } from '../../store/selectors/leave';
+import { selectCurrency, selectHomeCity, selectPlace } from '../../store/selectors/places';
+import { noticeShown } from '../../store/slices/runtime';
+import { space } from '../../theme/tokens';
+import { ForgetPlaceButton } from './ForgetPlaceButton';
+import { Guide } from './Guide';
+import { HeartButton } from './HeartButton';
+import { RouteCard } from './RouteCard';
+import { WeatherCard } from './WeatherCard';
+
+export function PlaceScreen({ navigation, route }: RootScreenProps<'Place'>): ReactNode {
+  const { placeId, idea, month } = route.params;
+  const store = useAppStore();
+  const openTab = useOpenTab();
+  const openFlights = useOpenFlights();
+  const home = useAppSelector(selectHomeCity);
+  const currency = useAppSelector(selectCurrency);
+  const { ledger, today, words } = useAppSelector(selectQuoteContext);
+  // Read once, so that a looked-up place stays on screen while it is being removed.
+  const [place] = useState(() => selectPlace(store.getState(), placeId));
+  if (!place) {
+    return null;
+  }
+
+  const estimate = estimateRoute(place, home, currency);
+  const kinds = place.breakTypes.map(type => BREAK_TYPE_NAMES[type]).join(', ');
+
+  const planTrip = (): void => {
+    const bestMonths = month && place.bestMonths.includes(month) ? [month] : place.bestMonths;
+    const dates = idea ?? cheapestStay({ ...place, bestMonths }, ledger, today);
+    if (dates) {
+      openTab({ screen: 'Calendar', params: { idea: { ...dates, placeId } } });
+    } else {
+      store.dispatch(noticeShown('No free dates in its best months. Choose your own.'));
+      navigation.navigate('Trip', { placeId });
+    }
+  };
+
+  const footer = (
+    <Inline>
+      {estimate && (
+        <PillButton label="Flights" tone="accent" onPress={() => openFlights(place, idea)} />
+      )}
+      <PillButton
+        label={idea ? `Plan trip · ${words.span(idea)}` : 'Plan trip'}
+        onPress={planTrip}
+      />
+    </Inline>
+  );
+
+  return (
+    <ScrollPage footer={footer}>
+      <Hero
+        imageKey={place.imageKey}
+        aspectRatio={4 / 3}
+        onBack={navigation.goBack}
+        action={<HeartButton place={place} />}
+      />
+      <View style={styles.about}>
+        <AppText variant="caption" color="accent">
+          {`${countryName(place.countryCode)} · ${kinds}`.toLowerCase()}
+        </AppText>
+        <Headline variant="display">{place.name}</Headline>
+        <AppText color="secondary">{place.about}</AppText>
+      </View>
+      <RouteCard place={place} home={home} estimate={estimate} />
+      <WeatherCard place={place} />
+      <Guide
+        guide={place.guide}
+        onOpen={next => navigation.push('Place', { placeId: next, idea, month })}
+      />
+      {'source' in place && <ForgetPlaceButton place={place} />}
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { gap: space.xs, paddingHorizontal: space.xs },
+});

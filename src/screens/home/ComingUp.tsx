@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { DateTile } from '../../components/Tile';
+import { useAppSelector } from '../../hooks/store';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { bridgeHint, ideaFor } from '../../lib/breaks/breakWords';
+import { weekdayName } from '../../lib/dates/dateWords';
+import { selectUpcomingHolidays } from '../../store/selectors/home';
+import { selectCalendar, selectDateWords } from '../../store/selectors/leave';
+
+/** The next holidays, each with the leave that would stretch it. */
+export function ComingUp(): ReactNode {
+  const openTab = useOpenTab();
+  const holidays = useAppSelector(selectUpcomingHolidays);
+  const calendar = useAppSelector(selectCalendar);
+  const words = useAppSelector(selectDateWords);
+  if (holidays.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Coming up">
+      {holidays.map(({ name, days: [day], isEstimate, card }) => {
+        const idea = card && ideaFor(card.best.break, card.holidays);
+        return (
+          <Row
+            key={day.date}
+            tile={
+              <DateTile
+                date={day.date}
+                tone={day.publicHolidays.length > 0 ? 'holiday' : 'company'}
+              />
+            }
+            spokenPrefix={`${words.day(day.date)}${isEstimate ? ' (estimate)' : ''}`}
+            title={name}
+            caption={card ? bridgeHint(card.best.break, calendar) : weekdayName(day.weekday)}
+            badge={isEstimate && <Badge label="estimate" tone="sunken" />}
+            onPress={idea && (() => openTab({ screen: 'Calendar', params: { idea } }))}
+          />
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import type { ProductId } from '../../services/billing';
+import type { Shop, ShopOutcome } from './useShop';
+
+const MESSAGES: Record<Exclude<ShopOutcome, 'purchased'>, string> = {
+  pending: 'Waiting for approval. It will go through by itself once approved.',
+  cancelled: 'Cancelled. You have not been charged.',
+  refused: 'The store refused the purchase. You have not been charged.',
+  unreachable: 'Couldn’t reach the store. Check your connection and try again.',
+  restored: 'Purchase restored. Your widgets are unlocked.',
+  notOwned: 'The store has no widget purchase for this account.',
+};
+
+interface ShopStatusProps {
+  shop: Shop;
+  /** A product that the page sells. */
+  productId: ProductId;
+  thanks: string;
+}
+
+/** Says how things stand with the store. */
+export function ShopStatus({ shop, productId, thanks }: ShopStatusProps): ReactNode {
+  const { prices, outcome } = shop;
+  if (outcome === 'purchased' || outcome === 'restored') {
+    return (
+      <Banner
+        icon="heart"
+        tone="accent"
+        text={outcome === 'restored' ? MESSAGES.restored : thanks}
+        announced
+      />
+    );
+  }
+  if (prices === 'unreachable') {
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        text={MESSAGES.unreachable}
+        onPress={shop.loadPrices}
+        announced
+      />
+    );
+  }
+  if (outcome) {
+    return <Banner icon="information-outline" text={MESSAGES[outcome]} announced />;
+  }
+  if (shop.priceOf(productId)) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" centred>
+      {prices === 'loading' ? 'asking the store for prices…' : 'not on sale in your store'}
+    </AppText>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { BalanceRing } from '../../components/BalanceRing';
+import { Inline } from '../../components/Inline';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
+import { Postcard } from '../../components/Postcard';
+import { SectionTitle } from '../../components/Section';
+import { DetailPage } from '../../features/DetailPage';
+import { useAppSelector } from '../../hooks/store';
+import { NO_TRIP_FACE } from '../../lib/trips/tripFace';
+import { WIDGETS_PRODUCT } from '../../services/billing';
+import { selectEntitlement } from '../../store/selectors/app';
+import { selectSummary } from '../../store/selectors/summary';
+import { ShopStatus } from './ShopStatus';
+import { useShop } from './useShop';
+
+const HOW_TO_ADD =
+  Platform.OS === 'ios'
+    ? 'Touch and hold your Home Screen, tap Edit, then Add Widget, and choose Longaway.'
+    : 'Touch and hold your home screen, tap Widgets, and choose Longaway.';
+
+export function WidgetsScreen(): ReactNode {
+  const shop = useShop();
+  const { balance, trip } = useAppSelector(selectSummary);
+  const { widgetsUnlocked } = useAppSelector(selectEntitlement);
+  const price = shop.priceOf(WIDGETS_PRODUCT);
+  // An approval can arrive while the page still says that it is waiting.
+  const outcome = widgetsUnlocked && shop.outcome === 'pending' ? 'purchased' : shop.outcome;
+
+  const footer = (
+    <>
+      <ShopStatus
+        shop={{ ...shop, outcome }}
+        productId={WIDGETS_PRODUCT}
+        thanks="Thank you. Your widgets are unlocked."
+      />
+      <Inline>
+        <PillButton
+          label="Restore"
+          spokenLabel="Restore purchase"
+          tone="accent"
+          disabled={shop.isBusy}
+          onPress={shop.restore}
+        />
+        {!widgetsUnlocked && price !== undefined && (
+          <PillButton
+            label={`Unlock for ${price}`}
+            disabled={shop.isBusy}
+            onPress={() => shop.buy(WIDGETS_PRODUCT)}
+          />
+        )}
+      </Inline>
+    </>
+  );
+
+  return (
+    <DetailPage
+      title="Widgets"
+      caption={widgetsUnlocked ? 'unlocked' : 'locked · pay once for both'}
+      footer={footer}>
+      <SectionTitle>Balance</SectionTitle>
+      <Panel accessible aria-label={balance.spoken}>
+        <BalanceRing face={balance} />
+      </Panel>
+      <SectionTitle>Next trip</SectionTitle>
+      <Postcard face={trip ?? NO_TRIP_FACE} />
+      <SectionTitle>How to add one</SectionTitle>
+      <AppText color="secondary">{`${HOW_TO_ADD} Each comes in two sizes and moves on at midnight by itself.`}</AppText>
+    </DetailPage>
+  );
+}

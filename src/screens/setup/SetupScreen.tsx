@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Headline } from '../../components/Headline';
+import { Inline } from '../../components/Inline';
+import { ScrollPage } from '../../components/Page';
+import { Picture } from '../../components/Picture';
+import { PillButton } from '../../components/PillButton';
+import { RoundButton } from '../../components/RoundButton';
+import { Surface } from '../../components/Surface';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { corners, space } from '../../theme/tokens';
+import { QUESTIONS } from './questions';
+import { StepFields } from './StepFields';
+import { useSetup } from './useSetup';
+
+/** First launch: one question a step, each with a ready answer. */
+export function SetupScreen(): ReactNode {
+  const setup = useSetup();
+  const { step, steps, back } = setup;
+  const position = steps.indexOf(step) + 1;
+  useAndroidBack(back);
+
+  const footer = (
+    <>
+      <Inline gap={6} style={styles.dots} aria-hidden>
+        {steps.map(other => (
+          <Surface
+            key={other}
+            fill={other === step ? 'graphic' : 'faint'}
+            style={[styles.dot, other === step && styles.currentDot]}
+          />
+        ))}
+      </Inline>
+      <PillButton
+        label={position < steps.length ? 'Continue' : 'Show my leave'}
+        onPress={setup.next}
+      />
+    </>
+  );
+
+  return (
+    <ScrollPage key={step} footer={footer}>
+      <Picture imageKey={`setup-${step}`} aspectRatio={1.7} style={styles.picture}>
+        <Inline style={styles.back}>
+          {back && <RoundButton icon="arrow-left" label="Back" onPress={back} />}
+        </Inline>
+      </Picture>
+      <AppText variant="caption" color="accent" style={styles.position}>
+        {`longaway · step ${position} of ${steps.length}`}
+      </AppText>
+      <Headline mark="?">{QUESTIONS[step].title}</Headline>
+      <AppText color="secondary" style={styles.help}>
+        {QUESTIONS[step].help}
+      </AppText>
+      <StepFields setup={setup} />
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: corners.sheet },
+  back: { padding: space.md },
+  position: { marginTop: space.xs, marginBottom: -space.sm },
+  help: { marginTop: -space.sm },
+  dots: { justifyContent: 'center', marginBottom: space.xs },
+  dot: { width: 6, height: 6, borderRadius: corners.pill },
+  currentDot: { width: 20 },
+});

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import type { Input } from '../../components/Field';
+import { useServices } from '../../context/ServicesContext';
+import { searchHomeCities } from '../../data/cities';
+import { conventionsFor } from '../../data/countries';
+import { holidayCountry } from '../../data/holidays';
+import { workplaceChoiceSchema } from '../../features/profile/workplace';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { type IsoDate, isoDate, yearOf } from '../../lib/dates/dates';
+import {
+  finishedSetupSchema,
+  profileFrom,
+  SETUP_STEPS,
+  type SetupAnswers,
+  type SetupProgress,
+  type SetupStep,
+} from '../../lib/records/setup';
+import { selectToday } from '../../store/selectors/leave';
+import { setupCompleted, setupProgressed } from '../../store/slices/setup';
+import { commit } from '../../store/thunks/commit';
+import { QUESTIONS } from './questions';
+
+export interface Setup {
+  steps: SetupStep[];
+  step: SetupStep;
+  answers: SetupAnswers;
+  field<Name extends keyof SetupAnswers>(name: Name): Input<SetupAnswers[Name]>;
+  chooseCountry(countryCode: string): void;
+  next(): void;
+  /** Missing on the first step. */
+  back?(): void;
+}
+
+type CountryAnswers = Pick<
+  SetupAnswers,
+  'countryCode' | 'regionCode' | 'workingWeekdays' | 'homeAirport'
+>;
+
+function defaultsFor(code = ''): CountryAnswers {
+  const countryCode = holidayCountry(code)?.code;
+  const mainCity = searchHomeCities('', code).find(city => city.countryCode === code);
+  const { workingWeekdays } = conventionsFor(code);
+  return { countryCode, regionCode: undefined, workingWeekdays, homeAirport: mainCity?.airport };
+}
+
+function freshSetup(phoneCountry: string | undefined, today: IsoDate): SetupProgress {
+  const answers = {
+    ...defaultsFor(phoneCountry),
+    yearStart: isoDate(yearOf(today), 1, 1),
+    allowanceDays: '25',
+    alreadyUsedDays: '0',
+    carryOverDays: '0',
+  };
+  return { step: 'country', answers };
+}
+
+/** Setup's state. Each answer is stored as it is given, so an interrupted setup resumes. */
+export function useSetup(): Setup {
+  const dispatch = useAppDispatch();
+  const { locale } = useServices();
+  const today = useAppSelector(selectToday);
+  const [fresh] = useState(() => freshSetup(locale.countryCode(), today));
+  const { step, answers } = useAppSelector(state => state.stored.setup) ?? fresh;
+  const [refusedStep, setRefusedStep] = useState<SetupStep>();
+
+  const hasRegions = Boolean(holidayCountry(answers.countryCode ?? '')?.regions.length);
+  const steps = SETUP_STEPS.filter(other => other !== 'region' || hasRegions);
+  const index = steps.indexOf(step);
+
+  const finished = finishedSetupSchema.safeParse(answers);
+  const issues = [finished, workplaceChoiceSchema.safeParse(answers)].flatMap(
+    result => result.error?.issues ?? [],
+  );
+  const problemWith = (name: string): string | undefined =>
+    issues.find(issue => issue.path[0] === name)?.message;
+
+  function answer(change: Partial<SetupAnswers>): void {
+    dispatch(setupProgressed({ step, answers: { ...answers, ...change } }));
+  }
+
+  function goTo(other: SetupStep): void {
+    dispatch(commit([setupProgressed({ step: other, answers })]));
+  }
+
+  return {
+    steps,
+    step,
+    answers,
+    field: name => ({
+      value: answers[name],
+      error: step === refusedStep ? problemWith(name) : undefined,
+      // An expiry date belongs to the leave year it was chosen in.
+      onChange: value =>
+        answer(
+          name === 'yearStart' ? { [name]: value, carryOverExpiry: undefined } : { [name]: value },
+        ),
+    }),
+    chooseCountry: code => answer(code === answers.countryCode ? {} : defaultsFor(code)),
+    back: index > 0 ? () => goTo(steps[index - 1]) : undefined,
+    next() {
+      if (QUESTIONS[step].answers.some(problemWith)) {
+        setRefusedStep(step);
+      } else if (index < steps.length - 1) {
+        goTo(steps[index + 1]);
+      } else if (finished.success) {
+        dispatch(commit([setupCompleted(profileFrom(finished.data, today))]));
+      }
+    },
+  };
+}

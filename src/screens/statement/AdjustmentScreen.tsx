@@ -1,0 +1,58 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { DaysField } from '../../components/DaysField';
+import { Segments } from '../../components/Segments';
+import { TextField } from '../../components/TextField';
+import { DetailPage, FormActions } from '../../features/DetailPage';
+import { useAppSelector } from '../../hooks/store';
+import { useChange } from '../../hooks/useChange';
+import { useEditor } from '../../hooks/useEditor';
+import { entryDateIn, leaveYearOf } from '../../lib/leave/leaveYear';
+import { nameSchema } from '../../lib/records/fields';
+import { typedDaysSchema } from '../../lib/records/typedDays';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectProfile, selectToday } from '../../store/selectors/leave';
+import { adjustmentDeleted, adjustmentSaved } from '../../store/slices/profile';
+
+const DIRECTIONS = { add: 'Add days', remove: 'Remove days' };
+
+const schema = z.object({
+  direction: z.enum(['add', 'remove']),
+  amount: typedDaysSchema.refine(days => days !== 0, 'Enter more than 0'),
+  note: nameSchema,
+});
+
+export function AdjustmentScreen({ route }: RootScreenProps<'Adjustment'>): ReactNode {
+  const { adjustment: saved } = route.params;
+  const change = useChange();
+  const today = useAppSelector(selectToday);
+  const year = leaveYearOf(route.params.date, useAppSelector(selectProfile));
+  const { field, submit, finish } = useEditor(schema, {
+    direction: saved && saved.days < 0 ? 'remove' : 'add',
+    amount: String(Math.abs(saved?.days ?? 1)),
+    note: saved?.note ?? '',
+  });
+
+  function save({ direction, amount, note }: z.output<typeof schema>): Promise<boolean> {
+    const { id, date } = saved ?? { id: nanoid(), date: entryDateIn(year, today) };
+    return change.apply(
+      adjustmentSaved({ id, date, note, days: direction === 'add' ? amount : -amount }),
+    );
+  }
+
+  const remove =
+    saved && (() => finish(() => change.remove(saved.note, adjustmentDeleted(saved.id))));
+
+  return (
+    <DetailPage
+      title="Adjustment"
+      caption={`${year.name} only`}
+      help="For time in lieu, leave that you bought or sold, or a correction to match your employer."
+      footer={<FormActions onSave={() => submit(save)} onDelete={remove} />}>
+      <TextField label="Note" placeholder="Time in lieu" {...field('note')} />
+      <Segments label="Adjustment" options={DIRECTIONS} {...field('direction')} />
+      <DaysField label="Days" {...field('amount')} />
+    </DetailPage>
+  );
+}

@@ -1,0 +1,35 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { DaysField } from '../../components/DaysField';
+import { DetailPage, FormActions } from '../../features/DetailPage';
+import { useAppDispatch } from '../../hooks/store';
+import { useEditor } from '../../hooks/useEditor';
+import { typedDaysSchema } from '../../lib/records/typedDays';
+import { commit } from '../../store/thunks/commit';
+
+const schema = z.object({ days: typedDaysSchema });
+
+interface DaysFormProps {
+  title: string;
+  label: string;
+  help: string;
+  days: number;
+  actionFor(days: number): UnknownAction;
+}
+
+/** A screen that edits one amount of days. */
+export function DaysForm({ title, label, help, days, actionFor }: DaysFormProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { field, submit } = useEditor(schema, { days: String(days) });
+
+  function save(entered: z.output<typeof schema>): void {
+    dispatch(commit([actionFor(entered.days)]));
+  }
+
+  return (
+    <DetailPage title={title} help={help} footer={<FormActions onSave={() => submit(save)} />}>
+      <DaysField label={label} {...field('days')} />
+    </DetailPage>
+  );
+}

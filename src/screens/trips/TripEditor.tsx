@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Hero } from '../../components/Hero';
+import { OnOff } from '../../components/OnOff';
+import { ScrollPage } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { TextField } from '../../components/TextField';
+import { FormActions } from '../../features/DetailPage';
+import { SpanFields } from '../../features/SpanFields';
+import { RefusalNote } from '../../features/trips/RefusalNote';
+import { useSaveTrip } from '../../features/trips/useSaveTrip';
+import { useAppSelector } from '../../hooks/store';
+import { useEditor } from '../../hooks/useEditor';
+import { oneDay } from '../../lib/dates/spans';
+import type { PlaceSummary } from '../../lib/places/place';
+import { type Trip, tripPlanSchema } from '../../lib/records/trip';
+import { planFor } from '../../lib/trips/newTrip';
+import { quoteTrip } from '../../lib/trips/quote';
+import { quoteWords } from '../../lib/trips/quoteWords';
+import { selectQuoteContext } from '../../store/selectors/leave';
+import { selectPlaceSummary, selectTripImageKey } from '../../store/selectors/places';
+import { DayPortions } from './DayPortions';
+import { PlaceField } from './PlaceField';
+import { TripActions } from './TripActions';
+import { useDeleteTrip } from './useDeleteTrip';
+
+interface TripEditorProps {
+  saved?: Trip;
+  /** Where a new trip starts out going. */
+  destination?: PlaceSummary;
+}
+
+/** Edits the saved trip, or a new one, with its cost always in sight. */
+export function TripEditor({ saved, destination }: TripEditorProps): ReactNode {
+  const navigation = useNavigation();
+  const saveTrip = useSaveTrip();
+  const deleteTrip = useDeleteTrip();
+  const context = useAppSelector(selectQuoteContext);
+  const imageKeyOf = useAppSelector(selectTripImageKey);
+  const blank = planFor({
+    ...oneDay(context.today),
+    name: destination?.name ?? '',
+    placeId: destination?.id,
+  });
+  const { values: plan, field, submit, finish } = useEditor(tripPlanSchema, saved ?? blank);
+  const place = useAppSelector(state => selectPlaceSummary(state, plan.placeId));
+
+  const quote = quoteTrip(plan, context, saved);
+  const datesProblem = quote.refusal?.about === 'dates' ? quote.refusal.message : undefined;
+
+  /** The name follows the place unless the user has written their own. */
+  function choosePlace(chosen?: PlaceSummary): void {
+    const givenNames = ['', place?.name, planFor(oneDay(plan.startDate)).name];
+    field('placeId').onChange(chosen?.id);
+    if (chosen && givenNames.includes(plan.name)) {
+      field('name').onChange(chosen.name);
+    }
+  }
+
+  const footer = (
+    <>
+      {!datesProblem && (
+        <>
+          <AppText variant="caption" color="text" aria-live="polite" centred>
+            {quoteWords(quote, context.today)}
+          </AppText>
+          <RefusalNote refusal={quote.refusal} />
+        </>
+      )}
+      <FormActions
+        onSave={() => submit(clean => saveTrip(clean, saved?.id))}
+        onDelete={saved && (() => finish(() => deleteTrip(saved)))}
+      />
+    </>
+  );
+
+  return (
+    <ScrollPage footer={footer}>
+      <Hero imageKey={imageKeyOf(plan)} aspectRatio={2} onBack={navigation.goBack} />
+      <TextField label="Name" placeholder="Summer holiday" {...field('name')} />
+      <PlaceField place={place} date={plan.startDate} onChange={choosePlace} />
+      <SpanFields start={field('startDate')} end={{ ...field('endDate'), error: datesProblem }} />
+      <Section>
+        <Row
+          title="Counts as leave"
+          caption="off for work trips or unpaid time"
+          trailing={<OnOff label="Counts as leave" {...field('countsAsLeave')} />}
+        />
+        {!datesProblem && plan.countsAsLeave && <DayPortions span={plan} {...field('portions')} />}
+      </Section>
+      {!datesProblem && <TripActions dates={plan} place={place} saved={saved} />}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '../src/services';
+import { browserBilling } from './standIns/billing';
+import { memoryCalendar } from './standIns/deviceCalendar';
+import { browserDialogs } from './standIns/dialogs';
+import { browserFiles } from './standIns/files';
+import { fakePlaceLookup } from './standIns/placeLookup';
+
+/** Stand-ins for the phone. The README lists the settings that the address can hold. */
+export function browserServices(settings: URLSearchParams): Services {
+  const today = settings.get('today');
+  return {
+    billing: browserBilling,
+    clock: { now: () => (today ? new Date(`${today}T12:00`) : new Date()) },
+    deviceCalendar: memoryCalendar({ allowed: settings.get('calendar') !== 'denied' }),
+    dialogs: browserDialogs,
+    files: browserFiles,
+    links: {
+      appPrefixes: [],
+      async openInBrowser(url) {
+        window.open(url, '_blank', 'noopener');
+      },
+      openPhoneSettings: () => describe('The phone’s Settings would open here.'),
+    },
+    locale: { countryCode: () => new Intl.Locale(navigator.language).region },
+    placeLookup: fakePlaceLookup({
+      isOnline: () => navigator.onLine && settings.get('lookup') !== 'offline',
+      timesOut: settings.get('lookup') === 'timeout',
+    }),
+    queryParser: { isSupported: async () => false, parse: async () => undefined },
+    sharing: {
+      copyText: text => navigator.clipboard.writeText(text),
+      shareApp: () => describe('The share sheet would open here, with the store link.'),
+    },
+    storage: AsyncStorage,
+    widgets: {
+      publish: async timeline => sessionStorage.setItem('widgets', JSON.stringify(timeline)),
+    },
+  };
+}
+
+async function describe(message: string): Promise<void> {
+  await browserDialogs.ask({ title: 'Preview', message, choices: [{ answer: 'ok', label: 'OK' }] });
+}

@@ -18,6 +18,11 @@ function phoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      // Its compiled copy logs worklet errors under Jest.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.ts'],
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/phone/**/*.test.ts'],

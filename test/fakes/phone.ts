@@ -1,0 +1,67 @@
+import { memoryCalendar } from '../../dev/standIns/deviceCalendar';
+import { fakePlaceLookup } from '../../dev/standIns/placeLookup';
+import type { WidgetTimeline } from '../../src/lib/widgets/widgetTimeline';
+import { fakeBilling } from './billing';
+import { fakeDialogs } from './dialogs';
+import { fakeQueryParser } from './queryParser';
+import { fakeStorage } from './storage';
+
+/** A full set of services, beside the phone's state for a test to set and read. */
+export function aPhone({ today = '2027-01-07', country = 'GB', allowsCalendar = true } = {}) {
+  const phone = {
+    now: new Date(`${today}T12:00`),
+    isOnline: true,
+    clipboard: '',
+    openedUrls: [] as string[],
+    hasOpenedSettings: false,
+    hasSharedApp: false,
+    savedFile: undefined as { name: string; text: string } | undefined,
+    /** The text of the file that the user will pick. */
+    fileToPick: undefined as string | undefined,
+    widgetTimeline: undefined as WidgetTimeline | undefined,
+
+    billing: fakeBilling(),
+    clock: { now: () => phone.now },
+    deviceCalendar: memoryCalendar({ allowed: allowsCalendar }),
+    dialogs: fakeDialogs(),
+    files: {
+      async save(name: string, text: string) {
+        phone.savedFile = { name, text };
+        return true;
+      },
+      async pick() {
+        const text = phone.fileToPick;
+        return text === undefined
+          ? undefined
+          : { bytes: Buffer.byteLength(text), text: async () => text };
+      },
+    },
+    links: {
+      appPrefixes: [] as string[],
+      async openInBrowser(url: string) {
+        phone.openedUrls.push(url);
+      },
+      async openPhoneSettings() {
+        phone.hasOpenedSettings = true;
+      },
+    },
+    locale: { countryCode: () => country },
+    placeLookup: fakePlaceLookup({ isOnline: () => phone.isOnline }),
+    queryParser: fakeQueryParser(),
+    sharing: {
+      copyText(text: string) {
+        phone.clipboard = text;
+      },
+      async shareApp() {
+        phone.hasSharedApp = true;
+      },
+    },
+    storage: fakeStorage(),
+    widgets: {
+      async publish(timeline: WidgetTimeline) {
+        phone.widgetTimeline = timeline;
+      },
+    },
+  };
+  return phone;
+}

@@ -14,11 +14,13 @@ interface ChoiceChipProps {
   icon?: IconName;
   /** How it looks when not selected. */
   tone?: Tone;
+  /** For chips that wrap two to a line. */
+  halfWidth?: boolean;
 }
 
 /** A pill that turns green when chosen. */
 export function ChoiceChip(props: ChoiceChipProps): ReactNode {
-  const { label, spokenLabel = label, selected, onPress, icon, tone = 'card' } = props;
+  const { label, spokenLabel = label, selected, onPress, icon, tone = 'card', halfWidth } = props;
   const ink = selected ? 'onSolid' : 'secondary';
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function ChoiceChip(props: ChoiceChipProps): ReactNode {
       aria-selected={selected}
       fill={selected ? 'solid' : tones[tone].fill}
       onPress={onPress}
-      style={styles.chip}>
+      style={[styles.chip, halfWidth && styles.halfWidth]}>
       <AppText variant="control" color={ink} style={styles.label}>
         {label}
       </AppText>
@@ -57,6 +59,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     paddingHorizontal: space.lg,
     borderRadius: corners.pill,
+  },
+  halfWidth: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
   },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },

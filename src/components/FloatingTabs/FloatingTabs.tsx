@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 350,
+    maxWidth: 328,
     height: sizes.tabBar,
     padding: 7,
     borderRadius: corners.pill,

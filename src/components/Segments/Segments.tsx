@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorName, corners, sizes, space } from '../../theme/tokens';
+import { corners, sizes, space, tones } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Surface } from '../Surface';
 import { Touchable } from '../Touchable';
@@ -10,26 +10,32 @@ interface SegmentsProps<Value extends string> {
   options: Record<Value, string>;
   value: Value;
   onChange(value: Value): void;
-  fill?: ColorName;
+  /** Sinks the track, to stand out on a card. */
+  onCard?: boolean;
 }
 
 /** One choice out of two or three, in a pill. */
 export function Segments<Value extends string>(props: SegmentsProps<Value>): ReactNode {
-  const { label, options, value, onChange, fill = 'card' } = props;
+  const { label, options, value, onChange, onCard } = props;
+  const chosen = onCard ? tones.solid : tones.accent;
   return (
-    <Surface role="radiogroup" aria-label={label} fill={fill} style={styles.track}>
+    <Surface
+      role="radiogroup"
+      aria-label={label}
+      fill={onCard ? 'sunken' : 'card'}
+      style={styles.track}>
       {(Object.keys(options) as Value[]).map(option => (
         <Touchable
           key={option}
           role="radio"
           aria-label={`${label}: ${options[option]}`}
           aria-checked={option === value}
-          fill={option === value ? 'accentTint' : 'clear'}
+          fill={option === value ? chosen.fill : 'clear'}
           onPress={() => onChange(option)}
           style={styles.segment}>
           <AppText
             variant="control"
-            color={option === value ? 'accent' : 'secondary'}
+            color={option === value ? chosen.ink : 'secondary'}
             centred
             boxed>
             {options[option]}

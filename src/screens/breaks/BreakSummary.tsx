@@ -25,7 +25,10 @@ export function BreakSummary({ found, name }: BreakSummaryProps): ReactNode {
       <Inline>
         <Stretch>
           <AppText variant="heading">{tradeWords(found)}</AppText>
-          <AppText variant="caption">{`${name} · ${words.spanFrom(today, found)}`}</AppText>
+          <Inline gap={0} wrap>
+            <AppText variant="caption">{`${name} · `}</AppText>
+            <AppText variant="caption">{words.spanFrom(today, found)}</AppText>
+          </Inline>
         </Stretch>
         {restsOnEstimate(days) && <Badge label="estimate" tone="sunken" />}
         <Badge label={ratioWords(found)} />

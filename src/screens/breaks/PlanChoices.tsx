@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ChipScroller, ChoiceChip } from '../../components/ChoiceChip';
+import { ChoiceChip } from '../../components/ChoiceChip';
 import { DaysField } from '../../components/DaysField';
+import { Inline } from '../../components/Inline';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Segments } from '../../components/Segments';
@@ -32,16 +33,17 @@ export function PlanChoices({ planner }: { planner: Planner }): ReactNode {
         />
       )}
       <DaysField label="Days to spend" max={planner.available} {...planner.budget} />
-      <ChipScroller>
+      <Inline wrap>
         {PLAN_STYLES.map(style => (
           <ChoiceChip
             key={style}
+            halfWidth
             label={STYLE_WORDS[style].name}
             selected={style === choices.style}
             onPress={() => choose({ style })}
           />
         ))}
-      </ChipScroller>
+      </Inline>
       <Panel flush>
         <Row
           title="Must-work dates"

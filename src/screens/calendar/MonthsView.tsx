@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { weekOffset } from '../../components/MonthGrid';
 import { usePagePadding } from '../../components/Page';
@@ -53,8 +53,9 @@ export function MonthsView({ year, focus, idea, onTapDay }: MonthsViewProps): Re
   const focusIndex = months.indexOf(monthOf(focusDate));
 
   // Under the cost sheet only a few weeks show, so the selection's own week comes into view.
+  const offset = topOf(focusIndex) + (idea ? weekOffset(focusDate, firstWeekday) : 0);
+  const [firstOffset] = useState({ x: 0, y: offset });
   const scrollToFocus = useEffectEvent(() => {
-    const offset = topOf(focusIndex) + (idea ? weekOffset(focusDate, firstWeekday) : 0);
     list.current?.scrollToOffset({ offset, animated: false });
   });
   useEffect(() => {
@@ -69,6 +70,7 @@ export function MonthsView({ year, focus, idea, onTapDay }: MonthsViewProps): Re
       keyExtractor={month => month}
       getItemLayout={(_, index) => ({ index, length: heights[index], offset: topOf(index) })}
       initialScrollIndex={focusIndex}
+      contentOffset={firstOffset}
       initialNumToRender={2}
       windowSize={3}
       contentContainerStyle={padding}

@@ -7,14 +7,15 @@ import { useAppSelector } from '../../hooks/store';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { bridgeHint, ideaFor } from '../../lib/breaks/breakWords';
 import { weekdayName } from '../../lib/dates/dateWords';
+import { holds } from '../../lib/dates/spans';
 import { selectUpcomingHolidays } from '../../store/selectors/home';
-import { selectCalendar, selectDateWords } from '../../store/selectors/leave';
+import { selectDateWords, selectLedger } from '../../store/selectors/leave';
 
 /** The next holidays, each with the leave that would stretch it. */
 export function ComingUp(): ReactNode {
   const openTab = useOpenTab();
   const holidays = useAppSelector(selectUpcomingHolidays);
-  const calendar = useAppSelector(selectCalendar);
+  const { calendar, trips } = useAppSelector(selectLedger);
   const words = useAppSelector(selectDateWords);
   if (holidays.length === 0) {
     return null;
@@ -23,6 +24,8 @@ export function ComingUp(): ReactNode {
     <Section title="Coming up">
       {holidays.map(({ name, days: [day], isEstimate, card }) => {
         const idea = card && ideaFor(card.best.break, card.holidays);
+        const trip = trips.find(other => holds(other, day.date));
+        const plainCaption = trip ? `during ${trip.name}` : `on a ${weekdayName(day.weekday)}`;
         return (
           <Row
             key={day.date}
@@ -34,7 +37,7 @@ export function ComingUp(): ReactNode {
             }
             spokenPrefix={`${words.day(day.date)}${isEstimate ? ' (estimate)' : ''}`}
             title={name}
-            caption={card ? bridgeHint(card.best.break, calendar) : weekdayName(day.weekday)}
+            caption={card ? bridgeHint(card.best.break, calendar) : plainCaption}
             badge={isEstimate && <Badge label="estimate" tone="sunken" />}
             onPress={idea && (() => openTab({ screen: 'Calendar', params: { idea } }))}
           />

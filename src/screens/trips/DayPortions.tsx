@@ -30,7 +30,7 @@ export function DayPortions({ span, value: portions, onChange }: DayPortionsProp
       <View style={styles.choice}>
         <Segments
           label={title}
-          fill="page"
+          onCard
           options={PORTIONS}
           value={portionOn({ portions }, day.date)}
           onChange={portion => onChange({ ...portions, [day.date]: portion })}

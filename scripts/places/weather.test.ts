@@ -47,6 +47,14 @@ it('refuses a station over 150 km away even with a note', () => {
   expect(() => weatherFrom(stations, { stationNote: 'Same plain.' })).toThrow('the limit is 150');
 });
 
+it('lets Ho Chi Minh City use a station over 150 km away', () => {
+  const guide = { id: 'ho-chi-minh-city', stationNote: 'Same plain.' };
+
+  const { station } = weatherFrom({ main: aStation({ km: 220 }) }, guide);
+
+  expect(station.distanceKm).toBe(220);
+});
+
 it('refuses a station that lacks rain days', () => {
   expect(() => weatherFrom({ main: aStation({ rainDays: undefined }) })).toThrow('rain days');
 });

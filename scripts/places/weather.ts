@@ -9,6 +9,9 @@ const NEAR_KM = 50;
 const NEAR_HEIGHT_M = 300;
 const FURTHEST_KM = 150;
 
+/** Too well known to leave out, though no station is within the limit. */
+const PLACE_EXEMPT_FROM_LIMIT = 'ho-chi-minh-city';
+
 /** A series is undefined unless the station has all twelve months of it. */
 interface Station extends Position {
   name: string;
@@ -58,7 +61,7 @@ function fairStation(guide: Guide, key: string, stations: Stations): Station {
   }
 
   const km = Math.round(distanceKm(guide, station));
-  if (km > FURTHEST_KM) {
+  if (km > FURTHEST_KM && guide.id !== PLACE_EXEMPT_FROM_LIMIT) {
     throw new Error(`${key} is ${km} km away, and the limit is ${FURTHEST_KM}`);
   }
   if (guide.stationNote) {

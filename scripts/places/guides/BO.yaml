@@ -1,30 +1,30 @@
-- id: la-paz
-  name: La Paz
+- id: sucre
+  name: Sucre
+  otherNames: [Chuquisaca]
   region: southAmerica
-  breakTypes: [city, mountains, culture]
-  lat: -16.5
-  lon: -68.13
-  elevation: 3640
-  airport: LPB
-  station: dwd-climat/85201
-  stationNote: The station is at the airport on the rim above the city; the centre is several degrees milder.
-  bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [3, 5]
-  sightsWithinKm: 130
+  breakTypes: [culture, city]
+  lat: -19.05
+  lon: -65.26
+  elevation: 2800
+  airport: SRE
+  station: dwd-climat/85283
+  bestMonths: [4, 5, 6, 7, 8, 9, 10]
+  stayDays: [2, 4]
+  sightsWithinKm: 60
   about: >-
-    La Paz pours down a canyon below the snows of Illimani, with cable cars in place of a metro.
-    You land above 4,000 metres, so plan nothing for the first day. Flights and night buses go
-    on to the Uyuni salt flat.
+    Bolivia's constitutional capital is a whitewashed university town, lower and milder than La
+    Paz. Travellers stop here to learn Spanish, or to get used to the height before the bus to
+    Potosí and the Uyuni salt flat.
   see:
-    Mi Teleférico: Link the red, silver and yellow lines for a ride along the rim.
-    Witches' Market: Stalls sell herbs and dried llama foetuses as offerings to the earth.
-    Tiwanaku: Carved gateways and monoliths from a state that fell centuries before the Incas.
-    Isla del Sol: A terraced island in Lake Titicaca with no cars, worth staying the night.
+    Casa de la Libertad: Independence was declared in 1825 in this former Jesuit hall.
+    Cal Orcko: Thousands of dinosaur footprints climb the tilted wall of a cement quarry.
+    La Recoleta: An arcade beside the monastery looks down over the red-tiled roofs.
+    Tarabuco: Yampara weavers bring their cloth to the village's Sunday market.
   eatDrink:
     Salteña: A mid-morning pasty full of broth, to be held upright.
-    Api con pastel: A hot purple maize drink with a puffed cheese fritter.
-    Sándwich de chola: Roast pork, crackling and pickled vegetables in a roll.
+    Chorizo chuquisaqueño: Spiced pork sausage, eaten before noon with bread dipped in the fat.
+    Mondongo: Pork in red chilli sauce on hulled maize, topped with the rind.
   stay:
-    Sopocachi: Cafés and small squares, near a cable car station.
-    Zona Sur: Several hundred metres lower, so warmer and easier for sleeping.
-  next: [cusco, san-pedro-de-atacama, arequipa]
+    Plaza 25 de Mayo: Courtyard houses within a few level blocks of the museums.
+    Recoleta: Quiet lanes with roof terraces, up a hill that leaves newcomers short of breath.
+  next: [san-pedro-de-atacama, cusco]

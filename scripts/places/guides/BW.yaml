@@ -41,9 +41,8 @@
   lon: 25.15
   elevation: 930
   airport: BBK
-  station: dwd-klimatafel/678430
-  stationNote: >-
-    Victoria Falls is on the same wooded plateau at much the same height, with no hills between.
+  station: dwd-klimatafel/677430
+  stationNote: Livingstone is down the same river at much the same height, with no hills between.
   bestMonths: [5, 6, 7, 8, 9, 10]
   stayDays: [2, 4]
   sightsWithinKm: 150

@@ -93,7 +93,7 @@
   stay:
     Around Caracoles: The unpaved main street, where the tour agencies are.
     Solor: An outlying farm hamlet with darker skies, reached by bicycle.
-  next: [santiago, la-paz]
+  next: [santiago, sucre]
 
 - id: easter-island
   name: Easter Island

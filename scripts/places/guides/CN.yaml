@@ -164,8 +164,9 @@
   lon: 110.54
   elevation: 330
   airport: DYG
-  station: wmo-9120/57447
-  stationNote: Enshi lies in a valley of the same Wuling hill country at a similar height; the clifftops are cooler.
+  station: wmo-9120/57662
+  stationNote: >-
+    Changde lies at the foot of the same hills, under 200 m lower, with no high range between.
   bestMonths: [4, 5, 9, 10, 11]
   stayDays: [3, 4]
   about: >-

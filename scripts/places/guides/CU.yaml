@@ -26,6 +26,6 @@
   stay:
     Habana Vieja: Rooms in family homes, within a walk of the old squares.
     Vedado: Faded villas on wide streets, nearer the jazz clubs.
-  next: [grand-cayman, cancun, nassau]
+  next: [grand-cayman, tulum, nassau]
   listedAs:
     La Cabaña: Fortaleza de San Carlos de la Cabaña

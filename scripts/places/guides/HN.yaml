@@ -7,8 +7,8 @@
   lon: -86.58
   elevation: 5
   airport: RTB
-  station: dwd-klimatafel/787050
-  stationNote: La Ceiba is on the facing shore across open sea; island nights are warmer.
+  station: dwd-climat-short/78705
+  stationNote: La Ceiba is at sea level on the facing shore, with only open water between.
   bestMonths: [3, 4, 5, 6, 7, 8]
   stayDays: [5, 8]
   about: >-

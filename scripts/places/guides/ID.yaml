@@ -41,8 +41,11 @@
   lon: 110.36
   elevation: 110
   airport: YIA
-  station: dwd-climat/96839
-  stationNote: Semarang is also lowland Central Java, beyond a few lone volcanoes, with the same monsoon; it runs slightly warmer.
+  station: dwd-climat/96805
+  rainStation: dwd-climat/96839
+  stationNote: >-
+    Cilacap is on the same southern plain of Java, which is cooler than the north coast. Rain days
+    are from Semarang, which shares the sharper dry season.
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [3, 4]
   sightsWithinKm: 50

@@ -139,8 +139,7 @@
   elevation: 5
   airport: COK
   station: wmo-9120/43352
-  rainStation: wmo-6190/2IN43371
-  stationNote: Rain days are from Thiruvananthapuram, on the same coastal plain; the backwaters are wetter in the monsoon.
+  rainStation: none
   bestMonths: [1, 2, 3, 12]
   stayDays: [7, 12]
   sightsWithinKm: 120

@@ -25,43 +25,39 @@
   stay:
     Karen: Large gardens near the wildlife sights and the safari airfield at Wilson.
     Westlands: High-rise rooms close to the best food and nightlife.
-  next: [maasai-mara, diani-beach, kilimanjaro]
+  next: [serengeti, diani-beach, kilimanjaro]
 
-- id: maasai-mara
-  name: Maasai Mara
-  otherNames: [Masai Mara, The Mara]
+- id: watamu
+  name: Watamu
+  otherNames: [Malindi, Kilifi]
   region: africa
-  breakTypes: [nature]
-  lat: -1.4
-  lon: 35.01
-  elevation: 1580
-  airport: MRE
-  station: wmo-9120/63733
-  stationNote: >-
-    Musoma lies down the same Mara basin and shares its two rainy seasons. It is about 430 m
-    lower and beside Lake Victoria, so nights on the plains are several degrees cooler.
-  bestMonths: [1, 2, 7, 8, 9, 10]
-  stayDays: [3, 5]
-  sightsWithinKm: 60
+  breakTypes: [beach, nature]
+  lat: -3.35
+  lon: 40.02
+  elevation: 10
+  airport: MYD
+  station: dwd-climat-short/63799
+  rainStation: dwd-climat-short/63820
+  stationNote: Rain days are from Mombasa, on the same low coast and under the same monsoons.
+  bestMonths: [1, 2, 3, 9, 10, 12]
+  stayDays: [5, 14]
   about: >-
-    Open, rolling grassland where lions and cheetahs are easy to see all year. The wildebeest
-    usually arrive from the Serengeti between July and October, and so do the crowds. It is
-    under an hour by small plane from Nairobi, or most of a day by road.
+    A fishing village on a row of coral coves, sheltered by one of Kenya's oldest marine parks.
+    The tide decides when you can swim and when you walk out to the sandbars. Seaweed heaps up on
+    the beaches in the windy middle of the year.
   see:
-    Maasai Mara National Reserve: The central plains around the Talek River are the classic big cat country.
-    Mara River: Herds can dither on the bank for hours before crossing, so bring lunch.
-    Mara Triangle: The western section has fewer camps and stricter limits on vehicles at sightings.
-    Oloololo Escarpment: From the rim you see the dotted plain that gave the Mara its name.
+    Watamu Marine National Park: Boats anchor over shallow coral gardens where green turtles come to feed.
+    Gedi Ruins: A Swahili town of mosques and wells, left to the forest centuries ago.
+    Mida Creek: Mangrove channels and mudflats that fill with wading birds in the northern winter.
+    Arabuko Sokoke Forest: Take a guide at dawn to look for golden-rumped elephant shrews.
   eatDrink:
-    Roast goat: The Maasai feast dish, cooked on stakes beside the fire.
-    Chai: Tea boiled with milk and ginger, brought to your tent before dawn.
-    Mandazi: Lightly sweet cardamom doughnuts that turn up in most bush breakfasts.
+    Crab samosas: Filled with mud crab from the mangroves and served with lime.
+    Mbaazi: Pigeon peas simmered in coconut milk, scooped up with doughnuts at breakfast.
+    Mkate wa sinia: A spongy rice and coconut cake, scented with cardamom and cut in wedges.
   stay:
-    Talek: Modest tented camps by a gate near the middle of the reserve.
-    Mara North: Land leased from Maasai owners, where walks and night drives are permitted.
-  next: [nairobi, diani-beach, serengeti]
-  listedAs:
-    Mara River: Mara-Fluss
+    Watamu village: Small hotels near the coves, within a walk of the shops and tuk-tuks.
+    Turtle Bay: Resorts and rented houses along the long beach that ends at the creek.
+  next: [diani-beach, nairobi, zanzibar]
 
 - id: diani-beach
   name: Diani Beach
@@ -92,4 +88,4 @@
   stay:
     Central Diani: Within a tuk-tuk ride of the beach bars and supermarkets.
     Galu: The wider, emptier southern stretch, home to the kite schools.
-  next: [nairobi, maasai-mara, zanzibar]
+  next: [nairobi, watamu, zanzibar]

@@ -30,58 +30,55 @@
     Centro Histórico: Among the monuments, packed by day and rather empty at night.
   next: [oaxaca, san-miguel-de-allende, merida]
 
-- id: cancun
-  name: Cancún and Riviera Maya
-  otherNames: [Playa del Carmen, Puerto Morelos, Isla Mujeres]
+- id: bacalar
+  name: Bacalar
+  otherNames: [Costa Maya, Mahahual, Chetumal]
   region: northAmerica
-  breakTypes: [beach]
-  lat: 20.85
-  lon: -86.88
-  elevation: 5
-  airport: CUN
-  station: dwd-climat/76647
-  stationNote: Valladolid is inland on the same flat peninsula; afternoons on the coast are a few degrees cooler.
-  bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [7, 10]
-  sightsWithinKm: 70
+  breakTypes: [nature, beach]
+  lat: 18.68
+  lon: -88.39
+  elevation: 10
+  airport: CTM
+  station: dwd-climat/76750
+  bestMonths: [1, 2, 3, 4, 12]
+  stayDays: [3, 5]
+  sightsWithinKm: 80
   about: >-
-    White sand and all-inclusive resorts run south from Cancún to Playa del Carmen, with a coral
-    reef just offshore. Sargassum weed can pile up from spring to autumn. Beaches facing north
-    or west usually escape the worst.
+    A freshwater lagoon some forty kilometres long, banded in blues by its white limestone bed.
+    There is little sand, so people swim from wooden jetties. Heavy summer rain can turn the water
+    green or brown for months.
   see:
-    Playa Delfines: A broad public beach with no hotel behind it and a strong undertow.
-    Isla Mujeres: A short ferry ride to waist-deep, calm water at Playa Norte.
-    El Rey: Small Maya ruins among the hotels, now occupied by iguanas.
-    Cozumel: Divers cross from Playa del Carmen to drift along its reef walls.
+    Fuerte de San Felipe: The Spanish built this moated fort against pirates who came for dyewood.
+    Cenote Azul: A dark, very deep sinkhole, parted from the lagoon by a strip of forest.
+    Kohunlich: Stucco masks taller than a person flank a temple stair among cohune palms.
+    Chacchoben: Mossy Maya pyramids, quiet unless a cruise ship has docked at Mahahual.
   eatDrink:
     Tikin xic: Whole fish rubbed with achiote and sour orange, then grilled.
-    Marquesitas: Crisp rolled crêpes with grated Edam, from evening carts in the squares.
-    Michelada: Beer with lime, salt and hot sauce, over ice.
+    Marquesitas: Crisp rolled crêpes with grated Edam, from evening carts in the square.
+    Machacado: Crushed fruit under shaved ice and condensed milk, a habit from nearby Chetumal.
   stay:
-    Hotel Zone: Cancún's long sandbar of resorts and clubs, with frequent buses.
-    Puerto Morelos: A low-key fishing town with the reef a few minutes out.
-    Playa del Carmen: Suits people who want to walk out to dinner each night.
-  next: [tulum, merida, havana]
-  unlisted:
-    Playa Delfines: The beach across the road from the listed El Rey ruins.
+    Town centre: Guesthouses near the fort, with public jetties a few blocks downhill.
+    Costera: Cabins along the shore road, most with a pier and kayaks for sunrise.
+  next: [tulum, caye-caulker, merida]
 
 - id: tulum
-  name: Tulum
+  name: Tulum and Riviera Maya
+  otherNames: [Cancún, Playa del Carmen, Akumal, Cozumel, Yucatán]
   region: northAmerica
   breakTypes: [beach, culture, nature]
   lat: 20.21
   lon: -87.46
   elevation: 10
   airport: CUN
-  station: dwd-climat/76698
-  stationNote: Felipe Carrillo Puerto is on the same flat plain, a little inland and hotter by day.
+  station: dwd-klimatafel/766980
+  stationNote: Felipe Carrillo Puerto is on the same flat coastal plain, a little inland.
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
-    Tulum is two places: a workaday town on the highway and a costly strip of thatched hotels on
-    the sand, several kilometres apart. The forest behind is riddled with cenotes, flooded
-    limestone caves that you can swim in.
+    Resorts line the coast for two hours south from Cancún to Tulum, where a workaday town stands
+    well back from the sand. The forest behind is riddled with cenotes, flooded limestone caves
+    that you can swim in. Sargassum weed can pile up on the beaches from spring to autumn.
   see:
     Tulum ruins: A walled Maya port on a sea cliff, best before the coaches arrive.
     Gran Cenote: Snorkel under stalactites with small turtles; shower off sun cream first.
@@ -94,7 +91,8 @@
   stay:
     Tulum Pueblo: Taco stands and the bus station, a cycle ride from the sea.
     Beach road: Cabins on the sand, with slow traffic and some late music.
-  next: [cancun, merida, caye-caulker]
+    Playa del Carmen: Suits people who want to walk out to dinner, or take the ferry to Cozumel.
+  next: [bacalar, merida, caye-caulker]
   listedAs:
     Tulum ruins: Maya Ruins of Tulum
 
@@ -192,7 +190,7 @@
   stay:
     Santa Lucía: Central, with small hotels that hide pools behind plain fronts.
     Santiago: A residential quarter with a good market for breakfast.
-  next: [cancun, tulum, oaxaca]
+  next: [bacalar, tulum, oaxaca]
 
 - id: san-miguel-de-allende
   name: San Miguel de Allende

@@ -27,7 +27,7 @@
   stay:
     San Blas: Craft workshops on lanes that leave you breathless on day one.
     Urubamba: Valley hotels about 500 metres lower, on the way to the train.
-  next: [lima, arequipa, la-paz]
+  next: [lima, arequipa, sucre]
 
 - id: lima
   name: Lima
@@ -89,6 +89,6 @@
   stay:
     Historic centre: Vaulted stone mansions within a few blocks of the cathedral.
     Yanahuara: Residential lanes across the river, near the old lunch houses.
-  next: [cusco, lima, la-paz]
+  next: [cusco, lima, san-pedro-de-atacama]
   unlisted:
     Yanahuara: A district just across the Chili river from the centre.

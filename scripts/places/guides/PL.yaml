@@ -73,7 +73,10 @@
   lon: 18.65
   elevation: 10
   airport: GDN
-  station: wmo-9120/12135
+  station: dwd-climat/12160
+  stationNote: >-
+    Elbląg is across the flat Vistula delta. Hel is on a sea-cooled spit, and its newest record
+    has a wrong position.
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [2, 5]
   sightsWithinKm: 60
@@ -105,7 +108,9 @@
   lon: 19.95
   elevation: 840
   airport: KRK
-  station: wmo-9120/12625
+  station: wmo-9120/11918
+  stationNote: >-
+    Liesek is in the same basin north of the Tatras. Zakopane's own record has a wrong position.
   bestMonths: [1, 2, 6, 7, 8, 9]
   stayDays: [3, 6]
   about: >-

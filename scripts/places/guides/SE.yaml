@@ -70,7 +70,8 @@
   lon: 18.83
   elevation: 390
   airport: KRN
-  station: wmo-9120/02032
+  station: wmo-9120/02022
+  rainStation: wmo-9120/02032
   bestMonths: [1, 2, 3, 7, 8, 9, 12]
   stayDays: [3, 5]
   sightsWithinKm: 100

@@ -64,7 +64,7 @@
   stay:
     Central Serengeti: The safe choice in any month, though also the busiest.
     Kogatende: Seasonal camps in the far north, for the Mara River crossings.
-  next: [zanzibar, kilimanjaro, maasai-mara]
+  next: [zanzibar, kilimanjaro, nairobi]
   unlisted:
     Seronera: The park's central valley; the lists hold only its airstrip.
     Lake Ndutu: A soda lake at the head of Olduvai Gorge; the lists hold only the gorge.

@@ -364,7 +364,7 @@
   stay:
     Centre Strip: Keeps the walks to shows as short as they get here.
     Downtown: Smaller, older hotels close together, near the Arts District's bars.
-  next: [grand-canyon, los-angeles, moab]
+  next: [grand-canyon, los-angeles, lake-powell]
 
 - id: grand-canyon
   name: Grand Canyon
@@ -394,7 +394,7 @@
   stay:
     Grand Canyon Village: Park lodges by the rim, often booked up a year ahead.
     Tusayan: A strip of hotels just outside the south gate.
-  next: [las-vegas, moab]
+  next: [las-vegas, lake-powell]
   unlisted:
     Mather Point: A viewpoint on the listed Rim Trail; the lists name no South Rim viewpoints.
 
@@ -614,7 +614,7 @@
   stay:
     LoDo: Brick warehouses between the station and the baseball ground.
     Cherry Creek: Calmer shopping streets, with a cycle path into the centre.
-  next: [moab, salt-lake-city, jackson-hole]
+  next: [salt-lake-city, jackson-hole, yellowstone]
 
 - id: salt-lake-city
   name: Salt Lake City
@@ -645,41 +645,40 @@
   stay:
     Downtown: On the airport tram line, with the most to do in the evening.
     Cottonwood Heights: A suburb at the mouth of the two main ski canyons.
-  next: [moab, jackson-hole, yellowstone]
+  next: [lake-powell, jackson-hole, yellowstone]
   listedAs:
     Alta Ski Area: Alta
 
-- id: moab
-  name: Moab
-  otherNames: [Arches, Canyonlands]
+- id: lake-powell
+  name: Lake Powell
+  otherNames: [Page, Antelope Canyon, Monument Valley, Arizona, Utah]
   region: northAmerica
   breakTypes: [nature]
-  lat: 38.57
-  lon: -109.55
-  elevation: 1230
-  airport: SLC
-  station: wmo-9120/72476
-  stationNote: Grand Junction is upriver in the same high desert; Moab is lower and a few degrees warmer.
-  bestMonths: [3, 4, 5, 9, 10]
-  stayDays: [3, 5]
-  sightsWithinKm: 50
+  lat: 36.91
+  lon: -111.46
+  elevation: 1310
+  airport: LAS
+  station: wmo-9120/72371
+  bestMonths: [4, 5, 9, 10]
+  stayDays: [2, 4]
+  sightsWithinKm: 130
   about: >-
-    A former uranium town on the Colorado River, with two national parks of red rock on its
-    doorstep. It is about four hours by road from Salt Lake City. Trails have almost no shade,
-    so carry more water than seems sensible.
+    A dam on the Colorado backs blue water into a maze of red canyons along the Utah and Arizona
+    line. Page, the only town on it, is nearly five hours' drive from Las Vegas. Much of the land
+    around is Navajo, and keeps a different clock in summer.
   see:
-    Delicate Arch: It stays out of sight until the last bend of a five-kilometre return walk.
-    Mesa Arch: Sits on a cliff edge, and its underside glows orange at sunrise.
-    Dead Horse Point State Park: Looks down 600 metres onto a hairpin bend in the river.
-    Landscape Arch: A ribbon of stone nearly ninety metres across, at the end of an easy path.
+    Antelope Canyon: A rippled slot in the sandstone, entered only with a Navajo tour.
+    Horseshoe Bend: A shadeless walk ends three hundred metres above a loop of the river.
+    Glen Canyon Dam: Walk out on the road bridge to look straight down its face.
+    Monument Valley: Two hours east, a dirt road winds between the buttes of the old westerns.
   eatDrink:
-    Green chilli cheeseburger: The standard reward after a day on a mountain bike.
-    Frybread: Puffed Navajo flatbread, eaten with honey or loaded with beans.
-    Green River melons: Grown an hour north and sold at the roadside in late summer.
+    Mutton stew: Navajo home cooking, a plain broth with potatoes, squash or hominy.
+    Blue corn mush: A breakfast porridge stirred with a little juniper ash.
+    Navajo tea: A mild, golden brew made from bundles of wild greenthread.
   stay:
-    Main Street: Motels, bike hire and diners, ten minutes from the Arches gate.
-    Highway 128: Ranch lodges and campsites along the river, under very dark skies.
-  next: [salt-lake-city, grand-canyon, denver]
+    Page: Motels and supermarkets on a mesa, minutes from the slot canyons.
+    Wahweap: The marina area, where groups pick up houseboats and sleep on the water.
+  next: [grand-canyon, las-vegas, salt-lake-city]
 
 - id: honolulu
   name: Honolulu
@@ -789,7 +788,7 @@
   elevation: 20
   airport: BGR
   station: wmo-9120/72607
-  stationNote: Bangor is inland over low country; summer days on the island are a few degrees cooler.
+  stationNote: Bangor is at the head of the same bay, over low country.
   bestMonths: [6, 7, 8, 9, 10]
   stayDays: [3, 5]
   about: >-

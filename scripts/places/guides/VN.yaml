@@ -33,12 +33,14 @@
   otherNames: [Saigon, HCMC]
   region: asia
   breakTypes: [city, food]
-  lat: 10.8
-  lon: 106.74
+  lat: 10.78
+  lon: 106.7
   elevation: 5
   airport: SGN
-  station: dwd-climat/48887
-  stationNote: Phan Thiet is the nearest station, on the same southern lowland with the same seasons; the city is somewhat hotter and wetter.
+  station: dwd-klimatafel/489910
+  stationNote: >-
+    No station is within 150 km. Phnom Penh is inland on the same flat lowland, with the same hot
+    spring and monsoon. Phan Thiet is nearer, but on a cooler, drier coast.
   bestMonths: [1, 2, 3, 12]
   stayDays: [2, 4]
   sightsWithinKm: 60
@@ -168,7 +170,10 @@
   elevation: 1500
   airport: HAN
   station: wmo-6190/2PC56986
-  stationNote: Pingbian stands at almost the same height across the Red River valley; Sa Pa is a little cooler and wetter.
+  rainStation: none
+  stationNote: >-
+    Pingbian stands at almost the same height across the Red River valley. It is drier, so its
+    rain days are left out.
   bestMonths: [3, 4, 5, 9, 10, 11]
   stayDays: [2, 4]
   about: >-

@@ -102,18 +102,17 @@
     Knysna Heads: The mouth of the Knysna lagoon; the lists hold only the town and the river.
 
 - id: kruger-national-park
-  name: Kruger National Park
-  otherNames: [Kruger, Skukuza]
+  name: Southern Kruger
+  otherNames: [Kruger National Park, Skukuza, Lower Sabie, Sabi Sand]
   region: africa
   breakTypes: [nature]
   lat: -25.12
   lon: 31.92
   elevation: 180
   airport: MQP
-  station: dwd-climat-short/67341
+  station: dwd-climat-short/67346
   stationNote: >-
-    Maputo shares the southern park's lowland and summer rains, with only the low Lebombo hills
-    between. Winter nights in the park are several degrees colder.
+    Changalane is in the same inland bush at the foot of the Lebombo hills, at a similar height.
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [4, 7]
   sightsWithinKm: 130

@@ -7,7 +7,7 @@
   lon: 25.83
   elevation: 950
   airport: VFA
-  station: dwd-klimatafel/678430
+  station: dwd-klimatafel/677430
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [2, 4]
   about: >-

@@ -16,7 +16,11 @@ jest.mock('react-native-share', () => ({}));
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   const localModules: Record<string, object> = {
-    StoreBilling: { isUnlocked: async () => false, addListener: () => ({ remove: jest.fn() }) },
+    StoreBilling: {
+      isUnlocked: async () => false,
+      addListener: () => ({ remove: jest.fn() }),
+      removeAllListeners: jest.fn(),
+    },
     WidgetStorage: { publish: jest.fn() },
   };
   return {

@@ -2,13 +2,13 @@ import { StoreBilling } from '../../../modules/store-billing';
 import { billing } from './billing';
 
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({
-    prices: jest.fn(),
-    purchase: jest.fn(),
-    restore: jest.fn(),
-    isUnlocked: jest.fn(),
-    addListener: jest.fn(),
-  }),
+  requireNativeModule: () =>
+    Object.assign(new globalThis.expo.EventEmitter(), {
+      prices: jest.fn(),
+      purchase: jest.fn(),
+      restore: jest.fn(),
+      isUnlocked: jest.fn(),
+    }),
 }));
 
 it('asks the store for the prices of the unlock and the three tips', async () => {
@@ -46,18 +46,27 @@ it('reports a later refund', () => {
   const listener = jest.fn();
   billing.onUnlockChange(listener);
 
-  const [, emit] = StoreBilling.addListener.mock.lastCall;
-  emit({ unlocked: false });
+  StoreBilling.emit('onUnlockChange', { unlocked: false });
 
   expect(listener).toHaveBeenCalledWith(false);
 });
 
 it('stops listening when asked', () => {
-  const subscription = { remove: jest.fn() };
-  StoreBilling.addListener.mockReturnValue(subscription);
+  const listener = jest.fn();
+  const stop = billing.onUnlockChange(listener);
 
-  const stop = billing.onUnlockChange(jest.fn());
   stop();
+  StoreBilling.emit('onUnlockChange', { unlocked: true });
 
-  expect(subscription.remove).toHaveBeenCalled();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('drops the listener of an earlier mount', () => {
+  const earlier = jest.fn();
+  billing.onUnlockChange(earlier);
+  billing.onUnlockChange(jest.fn());
+
+  StoreBilling.emit('onUnlockChange', { unlocked: true });
+
+  expect(earlier).not.toHaveBeenCalled();
 });

@@ -20,7 +20,7 @@ function savedDetails() {
 beforeEach(() => {
   jest.resetAllMocks();
   CalendarEvents.findCalendars.mockResolvedValue([{ id: '7', allowsModifications: true }]);
-  CalendarEvents.findEventById.mockResolvedValue({ id: '42' });
+  CalendarEvents.findEventById.mockResolvedValue({ id: '42', description: 'Added by Longaway' });
   CalendarEvents.saveEvent.mockResolvedValue('42');
   CalendarEvents.removeEvent.mockResolvedValue(true);
 });
@@ -38,6 +38,12 @@ it.each([
 describe('adding', () => {
   it('resolves the id of the new event', async () => {
     expect(await deviceCalendar.add(LISBON)).toBe('42');
+  });
+
+  it('marks the event as its own', async () => {
+    await deviceCalendar.add(LISBON);
+
+    expect(savedDetails().description).toBe('Added by Longaway');
   });
 
   it('prefers the primary calendar', async () => {
@@ -135,5 +141,26 @@ describe('removing', () => {
     CalendarEvents.removeEvent.mockResolvedValue(false);
 
     await expect(deviceCalendar.remove('42')).rejects.toThrow('kept the event');
+  });
+});
+
+// iOS gives back no description, and its ids never pass to another event.
+describe('an event without the mark', () => {
+  beforeEach(() => {
+    CalendarEvents.findEventById.mockResolvedValue({ id: '42' });
+  });
+
+  it('is rewritten only on iOS', async () => {
+    await deviceCalendar.update('42', LISBON);
+
+    expect(CalendarEvents.saveEvent).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  });
+
+  it('is deleted only on iOS', async () => {
+    await deviceCalendar.remove('42');
+
+    expect(CalendarEvents.removeEvent).toHaveBeenCalledTimes(
+      Platform.select({ ios: 1, android: 0 }),
+    );
   });
 });

@@ -4,6 +4,9 @@ import CalendarEvents, { type CalendarEventWritable } from 'react-native-calenda
 import { addDays, type DateSpan } from '../../lib/dates/dates';
 import type { DeviceCalendar } from '../deviceCalendar';
 
+/** Only Android writes and reads an event's `description`. */
+const DESCRIPTION = 'Added by Longaway';
+
 /** The library reads `endTimeZone` on Android, though its types leave it out. */
 type EventDates = CalendarEventWritable & { endTimeZone?: string };
 
@@ -39,9 +42,13 @@ async function writableCalendarId(): Promise<string> {
   return (writable.find(calendar => calendar.isPrimary) ?? writable[0]).id;
 }
 
-/** On Android the library reports success for an update to a deleted event. */
+/**
+ * On Android the library reports success for an update to a deleted event. An id there is only a
+ * row number, which belongs to some other event once the app's data has moved to a new phone.
+ */
 async function exists(eventId: string): Promise<boolean> {
-  return Boolean(await CalendarEvents.findEventById(eventId));
+  const found = await CalendarEvents.findEventById(eventId);
+  return Boolean(Platform.OS === 'android' ? found?.description?.includes(DESCRIPTION) : found);
 }
 
 export const deviceCalendar: DeviceCalendar = {
@@ -51,7 +58,11 @@ export const deviceCalendar: DeviceCalendar = {
 
   async add(event) {
     const calendarId = await writableCalendarId();
-    return CalendarEvents.saveEvent(event.title, { calendarId, ...allDayDates(event) });
+    return CalendarEvents.saveEvent(event.title, {
+      calendarId,
+      description: DESCRIPTION,
+      ...allDayDates(event),
+    });
   },
 
   async update(eventId, event) {

@@ -71,6 +71,10 @@ describe('the resources', () => {
     ]);
   });
 
+  it('leave the icon font to its own library', () => {
+    expect(namesIn(`${ANDROID_MAIN}/assets/fonts`)).not.toContain('MaterialDesignIcons.ttf');
+  });
+
   it.each(filesUnder('assets/fonts', '.ttf'))('hold a true copy of %s', font => {
     const copy = readFileSync(path.join(ROOT, ANDROID_MAIN, font));
 

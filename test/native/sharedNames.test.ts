@@ -1,4 +1,7 @@
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { deepLinks } from '../../src/navigation/deepLinks';
 import { WIDGETS_PRODUCT } from '../../src/services/billing';
+import { links } from '../../src/services/phone/links';
 import {
   ANDROID_MAIN,
   captured,
@@ -9,10 +12,22 @@ import {
   readPlist,
 } from './projectFiles';
 
+jest.mock('react-native', () => ({ Platform: { select: jest.fn() } }));
+
 const PLATFORMS = [
   { language: 'Swift', extension: '.swift', widgetsFolder: 'ios/LongawayWidgets' },
   { language: 'Kotlin', extension: '.kt', widgetsFolder: `${ANDROID_MAIN}/java` },
 ];
+
+/** Where React Navigation takes a link. Undefined when the app ignores it. */
+function routeOf(link) {
+  const { prefixes, filter, config } = deepLinks(links.appPrefixes);
+  const prefix = prefixes.find(start => link.startsWith(start));
+  if (!prefix || !filter(link)) {
+    return undefined;
+  }
+  return findFocusedRoute(getStateFromPath(link.slice(prefix.length), config));
+}
 
 it.each([
   'ios/Longaway/Longaway.entitlements',
@@ -23,34 +38,46 @@ it.each([
   expect(captured(/\b(group\.[\w.]+)/g, read(file))).toEqual(['group.app.longaway']);
 });
 
-describe('the URL scheme', () => {
-  it('is longaway in TypeScript', () => {
-    expect(captured(/'(\w+):\/\/'/g, read('src/services/phone/links.ts'))).toEqual(['longaway']);
-  });
-
-  it('is longaway on iOS', () => {
+describe('the prefixes that the app answers', () => {
+  it('are the URL schemes of iOS', () => {
     const [urlType] = readPlist('ios/Longaway/Info.plist').CFBundleURLTypes;
 
-    expect(urlType.CFBundleURLSchemes).toEqual(['longaway']);
+    expect(urlType.CFBundleURLSchemes.map(scheme => `${scheme}://`)).toEqual(links.appPrefixes);
   });
 
-  it('is longaway on Android', () => {
+  it('are the URL schemes of Android', () => {
     const filters = readAndroidManifest().application.activity['intent-filter'];
+    const data = filters.flatMap(filter => filter.data ?? []);
 
-    expect(filters.flatMap(filter => filter.data ?? [])).toEqual([{ scheme: 'longaway' }]);
+    expect(data.map(({ scheme }) => `${scheme}://`)).toEqual(links.appPrefixes);
   });
+});
+
+it('hands the id in a trip link to the screen', () => {
+  expect(routeOf('longaway://trip/x7_K-2').params).toEqual({ tripId: 'x7_K-2' });
 });
 
 describe.each(PLATFORMS)('$language', ({ extension, widgetsFolder }) => {
   const widgets = readAll(widgetsFolder, extension);
 
   it('links widgets to the four screens', () => {
-    expect(captured(/"(\w+:\/\/\w+)/g, widgets)).toEqual([
-      'longaway://explore',
-      'longaway://home',
-      'longaway://trip',
-      'longaway://widgets',
+    // A widget adds the trip's id as it draws.
+    const widgetLinks = captured(/"(\w+:\/\/[^"$]*)/g, widgets).map(link =>
+      link.replace(/trip\/?$/, 'trip/x7_K-2'),
+    );
+
+    expect(widgetLinks.map(link => routeOf(link)?.name)).toEqual([
+      'Explore',
+      'Home',
+      'Trip',
+      'Widgets',
     ]);
+  });
+
+  it('reads the version of the timeline that TypeScript writes', () => {
+    expect(captured(/known_?version = (\d+)/gi, widgets)).toEqual(
+      captured(/version: (\d+)/g, read('src/lib/widgets/widgetTimeline.ts')),
+    );
   });
 
   it.each(['"widgets"', '"timeline.json"', '"pictures"', '.jpg"'])(
@@ -60,6 +87,14 @@ describe.each(PLATFORMS)('$language', ({ extension, widgetsFolder }) => {
       expect(widgets).toContain(name);
     },
   );
+
+  it('sends the billing event that TypeScript listens to', () => {
+    const billing = readAll('modules/store-billing', extension);
+
+    expect(captured(/(?:Events|sendEvent)\("(\w+)"/g, billing)).toEqual(
+      captured(/event: '(\w+)'/g, read('modules/store-billing/index.ts')),
+    );
+  });
 
   it('knows which product unlocks the widgets', () => {
     const billing = readAll('modules/store-billing', extension);

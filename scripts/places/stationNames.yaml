@@ -1,5 +1,6 @@
 # Station names that still read badly once their case and abbreviations are tidied.
 'Edinburgh: Royal Botanic Garde': Edinburgh Royal Botanic Garden
+Abisko Aut: Abisko
 Aeropuerto Rafael Nunez: Rafael Núñez Airport
 Agadirinezganne: Agadir Inezgane
 Al-Olaa: AlUla
@@ -20,20 +21,21 @@ Busogo Isae: Busogo
 Byumba Met: Byumba
 Calama, Region Antofagasta: Calama
 Chateaud Oex: Château-d'Oex
+Cilacap/Java: Cilacap
 Cordobaaeropuerto: Córdoba Airport
 Coxs Bazar: Cox's Bazar
 Curacao Hato International Air: Curaçao Hato Airport
 Denpasar/Sunda-Inseln: Denpasar
 Doha (ad-Dauha), InternationalFlugh.: Doha International Airport
 El Dorado Catam Aut: El Dorado Airport
+Elblag-Milejewo: Elbląg
 Elloacalamaad: Calama El Loa Airport
-Felipe Carillo Puerto: Felipe Carrillo Puerto
+Felipe Carrillo Puerto, Quintana Roo; Halbinsel Yucatán: Felipe Carrillo Puerto
 Fessais: Fès-Saïss
 Florianopolis: Florianópolis
 George Wo: George
 Granadabaseaerea: Granada Air Base
 Grancanariaaeropuerto: Gran Canaria Airport
-Grand Junction Walker Fld: Grand Junction Walker Field
 Guatemala-Stadt (Obs.): Guatemala City Observatory
 Hamburg-Fuhlsbuettel: Hamburg-Fuhlsbüttel
 Havanna: Havana
@@ -44,13 +46,13 @@ Isladepascuaad: Easter Island Airport
 Kaikoura Aws: Kaikōura
 Koeln Bonn: Cologne Bonn
 Koror Wso: Koror
-La Ceiba, Bez. Atlántida: La Ceiba
 La Paz, Baja California / Halbinsel Niederkalifornien: La Paz
 Lanzaroteaeropuerto: Lanzarote Airport
 Las Vegas Mccarran Airport: Las Vegas Airport
 Leknes I Lofoten: Leknes
 Lijing: Lijiang
 Linton On Ouse: Linton-on-Ouse
+Livingstone (Maramba): Livingstone
 Los Angeles Downtown/Usc: Los Angeles Downtown
 Luangprabang: Luang Prabang
 Lüderitz-Diaz Point (Leuchtturm): Lüderitz Diaz Point
@@ -68,6 +70,7 @@ Okaukuejo, Distrikt Outjo: Okaukuejo
 Olaya Herrera Aut: Olaya Herrera Airport
 Oostendeairport: Ostend Airport
 Owen Robert International Airport: Owen Roberts International Airport
+Page Muni Airport: Page Airport
 Palermo/Pta. Raisi: Palermo Punta Raisi
 Palmapuerto: Palma Port
 Panama - Stadt (Flugh. Tocumen): Tocumen Airport
@@ -101,9 +104,9 @@ Taibei (Tai-peh): Taipei
 Tainan (Tai-nan): Tainan
 Tara Hills Aws: Tara Hills
 Tenerifesur: Tenerife South
-Thiruvanantha: Thiruvananthapuram
 Thredbo/Nsw: Thredbo
 Tirana (Flugh.): Tirana Airport
+Tornetrask: Torneträsk
 Tromso: Tromsø
 Vancouver Harbour Cs: Vancouver Harbour
 Vcbird International Airport Vcbi: V. C. Bird International Airport

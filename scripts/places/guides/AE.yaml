@@ -1,5 +1,6 @@
 - id: dubai
   name: Dubai
+  otherNames: [UAE]
   region: middleEast
   breakTypes: [city, beach]
   lat: 25.2
@@ -9,7 +10,7 @@
   station: wmo-9120/41194
   rainStation: dwd-klimatafel/411960
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 12]
   about: >-
     Towers, malls and hotel beaches run for miles along one motorway, so where you stay decides
     your holiday. The old trading quarters on the Creek have the most interesting food. From
@@ -32,6 +33,7 @@
 
 - id: abu-dhabi
   name: Abu Dhabi
+  otherNames: [UAE]
   region: middleEast
   breakTypes: [city, culture, beach]
   lat: 24.47
@@ -40,7 +42,7 @@
   airport: AUH
   station: dwd-climat/41217
   bestMonths: [1, 2, 3, 11, 12]
-  stayDays: [3, 5]
+  stayDays: [3, 7]
   about: >-
     The Emirates' capital is slower than Dubai and spread over islands, one for museums and
     another for theme parks. Mangroves grow between them. Distances are long, so count on taxis.

@@ -9,7 +9,7 @@
   airport: ANU
   station: wmo-9120/78862
   bestMonths: [1, 2, 3, 4, 5, 12]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   about: >-
     The coast is so indented that islanders claim a beach for each day of the year, and all are
     public. The same inlets sheltered the Royal Navy and now fill with yachts from December to

@@ -27,7 +27,7 @@
   stay:
     Himarë: A relaxed seafront with boat trips to roadless coves.
     Sarandë: Built-up but convenient for ferries and buses.
-  next: [corfu, ohrid, kotor]
+  next: [corfu, tirana, ohrid]
 
 - id: tirana
   name: Tirana

@@ -29,7 +29,7 @@
 
 - id: iguazu-falls
   name: Iguazú Falls
-  otherNames: [Iguaçu, Puerto Iguazú, Foz do Iguaçu]
+  otherNames: [Iguaçu, Puerto Iguazú, Foz do Iguaçu, Iguassu]
   region: southAmerica
   breakTypes: [nature]
   lat: -25.6
@@ -101,7 +101,7 @@
   airport: BRC
   station: wmo-9120/87765
   bestMonths: [1, 2, 3, 7, 8, 12]
-  stayDays: [5, 7]
+  stayDays: [5, 12]
   sightsWithinKm: 50
   about: >-
     The main town of Argentina's lake district has alpine chalets and a street of chocolate
@@ -156,7 +156,7 @@
 
 - id: ushuaia
   name: Ushuaia
-  otherNames: [Tierra del Fuego]
+  otherNames: [Tierra del Fuego, Patagonia]
   region: southAmerica
   breakTypes: [nature, mountains]
   lat: -54.81

@@ -62,7 +62,7 @@
 
 - id: innsbruck
   name: Innsbruck
-  otherNames: [Tyrol, Tirol]
+  otherNames: [Tyrol, Tirol, Austrian Alps]
   region: europe
   breakTypes: [mountains, city]
   lat: 47.27
@@ -89,7 +89,7 @@
   stay:
     Altstadt: Arcaded lanes close to the funicular and the ski buses.
     Igls: A village on a sunny shelf below the Patscherkofel lifts.
-  next: [salzburg, bavarian-alps, munich]
+  next: [salzburg, bavarian-alps, dolomites, munich]
   listedAs:
     Bergisel Ski Jump: Bergisel
 

@@ -1,6 +1,6 @@
 - id: sydney
   name: Sydney
-  otherNames: [Bondi]
+  otherNames: [Bondi, Blue Mountains, New South Wales]
   region: oceania
   breakTypes: [city, beach, food]
   lat: -33.87
@@ -51,7 +51,7 @@
     Flinders Street Station: Meet under its clocks, then cross into the laneways by Degraves Street.
     National Gallery of Victoria: Lie on the Great Hall's carpet to see the stained-glass ceiling.
     Melbourne Cricket Ground: In winter, rival fans sit together for Australian rules football.
-    Queen Victoria Market: Head for the art deco dairy hall, and check which days it trades.
+    Queen Victoria Market: Pass the souvenir sheds and head for the art deco dairy hall.
     Phillip Island: Little penguins cross the beach at dusk, two hours' drive away.
   eatDrink:
     Magic: The local coffee order, a double ristretto with less milk than a flat white.
@@ -60,11 +60,11 @@
   stay:
     City centre: Among the arcades and basement bars, with every tram at the door.
     Fitzroy: Iron-lace terraces, record shops and pubs with bands.
-  next: [great-ocean-road, tasmania, sydney, adelaide]
+  next: [great-ocean-road, tasmania, sydney, snowy-mountains]
 
 - id: brisbane
   name: Brisbane
-  otherNames: [Meanjin]
+  otherNames: [Meanjin, Queensland]
   region: oceania
   breakTypes: [city, nature]
   lat: -27.47
@@ -96,7 +96,7 @@
 
 - id: gold-coast
   name: Gold Coast
-  otherNames: [Surfers Paradise, Burleigh Heads]
+  otherNames: [Surfers Paradise, Burleigh Heads, Queensland]
   region: oceania
   breakTypes: [beach, city]
   lat: -28.0
@@ -105,7 +105,7 @@
   airport: OOL
   station: wmo-9120/94580
   bestMonths: [4, 5, 8, 9, 10, 11]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Towers stand right on a surf beach that runs for most of fifty kilometres, with theme parks
     behind and rainforest behind those. It gets lower and calmer the further south you go. Avoid
@@ -126,7 +126,7 @@
 
 - id: cairns
   name: Cairns
-  otherNames: [Great Barrier Reef, Port Douglas, Daintree]
+  otherNames: [Great Barrier Reef, Port Douglas, Daintree, Queensland]
   region: oceania
   breakTypes: [nature, beach]
   lat: -16.92
@@ -135,7 +135,7 @@
   airport: CNS
   station: wmo-9120/94287
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 7]
+  stayDays: [5, 12]
   sightsWithinKm: 110
   about: >-
     The main port for the Great Barrier Reef, with very old rainforest on the hills behind. Book
@@ -163,7 +163,7 @@
 
 - id: whitsundays
   name: Whitsundays
-  otherNames: [Airlie Beach, Hamilton Island]
+  otherNames: [Airlie Beach, Hamilton Island, Queensland, Great Barrier Reef]
   region: oceania
   breakTypes: [beach, nature]
   lat: -20.27
@@ -196,7 +196,7 @@
 
 - id: uluru
   name: Uluru
-  otherNames: [Ayers Rock, Yulara, Red Centre]
+  otherNames: [Ayers Rock, Yulara, Red Centre, Outback]
   region: oceania
   breakTypes: [nature, culture]
   lat: -25.24
@@ -224,12 +224,12 @@
     Damper: Stockmen's soda bread from the coals, with golden syrup.
   stay:
     Yulara: The only village, with everything from tent pitches to suites on one loop road.
-    Curtin Springs: A working cattle station with plain rooms, an hour east.
+    Watarrka: Cabins and pitches near Kings Canyon, for starting the rim walk at dawn.
   next: [cairns, adelaide, sydney]
 
 - id: perth
   name: Perth
-  otherNames: [Fremantle, Rottnest Island]
+  otherNames: [Fremantle, Rottnest Island, Western Australia]
   region: oceania
   breakTypes: [city, beach, nature]
   lat: -31.95
@@ -301,12 +301,12 @@
   airport: HBA
   station: wmo-9120/94970
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [7, 12]
+  stayDays: [7, 14]
   sightsWithinKm: 130
   about: >-
     A cool, mountainous island of empty beaches, convict ruins and very good produce. Start in
-    Hobart and drive a loop by the east coast and Cradle Mountain. Roads are slower than they
-    look, and full of wildlife after dusk.
+    Hobart and drive a loop by the east coast and Cradle Mountain. Finish each drive by dusk, when
+    wallabies and wombats take to the roads.
   see:
     Wineglass Bay: Most stop at the lookout; a thousand steps more bring you to the sand.
     Museum of Old and New Art: A gambler's provocative collection, cut into a cliff and reached by ferry.
@@ -332,7 +332,7 @@
   airport: BNK
   station: wmo-9120/94599
   bestMonths: [4, 5, 8, 9, 10, 11]
-  stayDays: [3, 5]
+  stayDays: [3, 7]
   about: >-
     A former whaling town turned surf and wellness retreat, now well-heeled but still without
     high-rises. Its beaches face several ways, so one is usually out of the wind. The green
@@ -389,7 +389,7 @@
 
 - id: broome
   name: Broome
-  otherNames: [Cable Beach, Kimberley]
+  otherNames: [Cable Beach, Kimberley, Western Australia]
   region: oceania
   breakTypes: [beach, nature]
   lat: -17.96

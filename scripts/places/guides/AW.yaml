@@ -10,7 +10,7 @@
   station: wmo-9120/78988
   stationNote: Curaçao is the next low, dry island in the same trade winds.
   bestMonths: [1, 2, 3, 4, 5, 6, 7, 8]
-  stayDays: [5, 8]
+  stayDays: [5, 14]
   about: >-
     A dry, cactus-covered island off Venezuela, south of the usual hurricane track. Hotels line
     the calm western shore, while the other side is rock and spray. The wind hardly stops, so

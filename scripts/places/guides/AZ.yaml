@@ -13,9 +13,9 @@
   stayDays: [3, 4]
   sightsWithinKm: 60
   about: >-
-    A walled Persian-style town, oil barons' mansions and glass towers form three rings beside
-    the Caspian. The wind can be fierce. Outside the city, gas seeping from the ground feeds
-    flames and mud volcanoes.
+    A walled medieval town, oil barons' mansions and glass towers form three rings beside the
+    Caspian. The wind can be fierce. Outside the city, gas seeping from the ground feeds flames
+    and mud volcanoes.
   see:
     Maiden Tower: Nobody is sure what this keyhole-shaped stone tower was built for.
     Palace of the Shirvanshahs: Fifteenth-century courts and tombs at the top of the old city.

@@ -39,7 +39,7 @@
   airport: BOJ
   station: wmo-9120/15655
   bestMonths: [6, 7, 8, 9]
-  stayDays: [5, 7]
+  stayDays: [5, 14]
   about: >-
     A little peninsula of timber houses and ruined brick churches, joined to the Black Sea coast
     by a causeway. Next door is Sunny Beach, Bulgaria's biggest resort, so you can choose your

@@ -9,7 +9,7 @@
   airport: BDA
   station: wmo-9120/78016
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [4, 7]
+  stayDays: [3, 7]
   about: >-
     Alone in the Atlantic, two hours from New York, Bermuda has its beach season in summer.
     Pastel houses wear stepped white roofs that collect the drinking water. Visitors get about

@@ -28,3 +28,5 @@
     Plaza 25 de Mayo: Courtyard houses within a few level blocks of the museums.
     Recoleta: Quiet lanes with roof terraces, up a hill that leaves newcomers short of breath.
   next: [san-pedro-de-atacama, cusco]
+  listedAs:
+    Cal Orcko: Cal Orck'o

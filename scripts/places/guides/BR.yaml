@@ -1,6 +1,6 @@
 - id: rio-de-janeiro
   name: Rio de Janeiro
-  otherNames: [Rio]
+  otherNames: [Rio, Copacabana, Ipanema]
   region: southAmerica
   breakTypes: [city, beach, culture]
   lat: -22.96
@@ -87,7 +87,7 @@
   stay:
     Santo Antônio: Guesthouses with bay views, just beyond the noise of Pelourinho.
     Rio Vermelho: A seaside quarter where residents spend their evenings.
-  next: [porto-de-galinhas, rio-de-janeiro]
+  next: [porto-de-galinhas, rio-de-janeiro, manaus]
 
 - id: florianopolis
   name: Florianópolis
@@ -100,7 +100,7 @@
   airport: FLN
   station: dwd-climat/83897
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   about: >-
     An island of some forty beaches, calm in the north, surf-beaten in the east and half wild in
     the south. Brazilians and Argentines jam its few roads in January. By March the queues have
@@ -163,7 +163,7 @@
   airport: REC
   station: wmo-9120/82900
   bestMonths: [1, 2, 9, 10, 11, 12]
-  stayDays: [5, 7]
+  stayDays: [5, 10]
   sightsWithinKm: 70
   about: >-
     A former fishing village an hour south of Recife, and a favourite of Brazilian families. At

@@ -1,6 +1,6 @@
 - id: nassau
   name: Nassau
-  otherNames: [New Providence]
+  otherNames: [New Providence, Paradise Island]
   region: caribbean
   breakTypes: [beach]
   lat: 25.08
@@ -9,7 +9,7 @@
   airport: NAS
   station: wmo-9120/78073
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [3, 7]
   about: >-
     The Bahamian capital is an hour's flight from Miami, with pink government buildings, two
     giant resorts and very clear water. Cruise passengers fill Bay Street until mid-afternoon.

@@ -3,14 +3,15 @@
   otherNames: [Maun, Moremi]
   region: africa
   breakTypes: [nature]
-  lat: -19.6
-  lon: 23.3
+  lat: -19.28
+  lon: 22.9
   elevation: 950
   airport: MUB
   station: dwd-klimatafel/680320
+  stationNote: Maun is at the edge of the delta, on the same flat basin at the same height.
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [4, 7]
-  sightsWithinKm: 130
+  sightsWithinKm: 120
   about: >-
     Rain from Angola spreads into the Kalahari months after it falls, so the delta is fullest in
     the dry season. You reach most camps by light aircraft, with a small soft bag. Split your

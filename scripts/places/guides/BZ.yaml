@@ -1,5 +1,6 @@
 - id: caye-caulker
   name: Caye Caulker
+  otherNames: [Belize Barrier Reef]
   region: caribbean
   breakTypes: [beach, nature]
   lat: 17.74
@@ -8,7 +9,7 @@
   airport: BZE
   station: wmo-9120/78583
   bestMonths: [1, 2, 3, 4, 5]
-  stayDays: [3, 5]
+  stayDays: [3, 7]
   sightsWithinKm: 80
   about: >-
     A sliver of coral sand with three main streets, forty-five minutes by water taxi from Belize
@@ -26,7 +27,7 @@
   stay:
     The village: Guesthouses a few minutes' walk from the ferry pier.
     North island: A handful of newer resorts, a short boat hop over the Split.
-  next: [tikal, tulum, roatan]
+  next: [tikal, bacalar, roatan]
   unlisted:
     The Split: The channel at the north end of the village.
     Swallow Caye: A manatee sanctuary among the mangrove cayes off Belize City.

@@ -1,5 +1,6 @@
 - id: toronto
   name: Toronto
+  otherNames: [Ontario]
   region: northAmerica
   breakTypes: [city, food]
   lat: 43.65
@@ -94,6 +95,7 @@
 
 - id: vancouver
   name: Vancouver
+  otherNames: [Whistler, British Columbia]
   region: northAmerica
   breakTypes: [city, nature, mountains]
   lat: 49.28
@@ -127,7 +129,7 @@
 
 - id: banff
   name: Banff
-  otherNames: [Lake Louise, Canadian Rockies]
+  otherNames: [Lake Louise, Canadian Rockies, Alberta, Calgary]
   region: northAmerica
   breakTypes: [mountains, nature]
   lat: 51.18
@@ -136,14 +138,14 @@
   airport: YYC
   station: wmo-9120/71122
   bestMonths: [1, 2, 3, 6, 7, 8, 9]
-  stayDays: [5, 8]
+  stayDays: [5, 10]
   sightsWithinKm: 100
   about: >-
     A small town inside Canada's oldest national park, ninety minutes from Calgary. The high
     lakes stay frozen until about June, then turn turquoise with glacial silt. Three ski areas
     keep it busy from November to May.
   see:
-    Moraine Lake: Private cars are barred from the road, so book a shuttle well ahead.
+    Moraine Lake: Ten peaks line the far shore; arrange a shuttle, and don't count on driving up.
     Lake Louise: Leave the crowded shore by the path that climbs to Lake Agnes.
     Johnston Canyon: Catwalks bolted to the rock lead to waterfalls that freeze in winter.
     Sulphur Mountain: Take the gondola up and soak in the hot springs at its foot afterwards.

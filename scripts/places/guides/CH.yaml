@@ -61,7 +61,7 @@
 
 - id: zermatt
   name: Zermatt
-  otherNames: [Matterhorn]
+  otherNames: [Matterhorn, Swiss Alps]
   region: europe
   breakTypes: [mountains, nature]
   lat: 46.02
@@ -92,7 +92,7 @@
 
 - id: interlaken
   name: Interlaken
-  otherNames: [Jungfrau, Grindelwald, Lauterbrunnen, Bernese Oberland]
+  otherNames: [Jungfrau, Grindelwald, Lauterbrunnen, Bernese Oberland, Swiss Alps, Wengen]
   region: europe
   breakTypes: [mountains, nature]
   lat: 46.69
@@ -110,7 +110,7 @@
   see:
     Jungfraujoch: A railway tunnels through the Eiger to 3,454 metres; go only in clear weather.
     Staubbach Falls: Drops nearly 300 metres behind Lauterbrunnen, turning to spray on the way.
-    Schilthorn: Its revolving restaurant was the villain's lair in a Bond film.
+    Schilthorn: The summit station played the villain's lair in a Bond film.
     Harder Kulm: A short funicular ride shows both lakes and all three peaks.
   eatDrink:
     Rösti: Grated fried potato, which mountain huts bury under cheese, bacon and egg.
@@ -126,7 +126,7 @@
 
 - id: lake-geneva
   name: Lake Geneva
-  otherNames: [Montreux, Lausanne, Geneva, Lac Léman]
+  otherNames: [Montreux, Lausanne, Geneva, Lac Léman, Genève]
   region: europe
   breakTypes: [culture, food, nature]
   lat: 46.43

@@ -9,7 +9,7 @@
   airport: RAR
   station: dwd-klimatafel/918430
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [6, 9]
+  stayDays: [7, 14]
   about: >-
     One road circles the island in 32 kilometres, and the two buses are marked Clockwise and
     Anti-clockwise. Resorts are small and people eat out, so you see more local life than on

@@ -109,8 +109,8 @@
   stayDays: [4, 5]
   about: >-
     A small, grassy Polynesian island five hours' flight from Santiago, with nearly a thousand
-    stone moai. Most sites can be entered only with a local guide. You must show a return ticket
-    and a registered place to stay before boarding.
+    stone moai. Arrange a local guide for the sites, and look up the island's own entry rules
+    before you fly.
   see:
     Ahu Tongariki: Fifteen moai stand with their backs to the sea and the summer sunrise.
     Rano Raraku: The quarry, where hundreds of statues remain, many buried to the shoulders.

@@ -93,7 +93,7 @@
 
 - id: chengdu
   name: Chengdu
-  otherNames: [Sichuan]
+  otherNames: [Sichuan, Szechuan]
   region: asia
   breakTypes: [food, city, nature]
   lat: 30.66

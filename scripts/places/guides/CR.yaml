@@ -16,7 +16,7 @@
     coffee farms. Its real use is as a base for volcanoes and cloud forest. Go up early, as the
     craters cloud over by late morning.
   see:
-    Poás Volcano: A road leads almost to the acid crater lake; book ahead and check its activity.
+    Poás Volcano: A road leads almost to the acid crater lake, whenever the volcano is quiet.
     Arenal Volcano: A neat cone above hot springs, three hours away and worth a night.
     National Theatre: A coffee tax helped to pay for its marble and painted ceilings.
     Pre-Columbian Gold Museum: Tiny cast frogs and shamans in a vault beneath the central plaza.
@@ -42,7 +42,7 @@
   airport: SJO
   station: dwd-climat/78767
   bestMonths: [2, 3, 4, 9, 10]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Rainforest comes right down to the sand on Costa Rica's Afro-Caribbean coast, about five
     hours by road from San José. One flat road links the beaches, best covered by bicycle.

@@ -1,6 +1,6 @@
 - id: sal
   name: Sal
-  otherNames: [Santa Maria, Cabo Verde]
+  otherNames: [Santa Maria, Cabo Verde, Cape Verde]
   region: africa
   breakTypes: [beach]
   lat: 16.6
@@ -9,7 +9,7 @@
   airport: SID
   station: wmo-9120/08594
   bestMonths: [1, 2, 3, 4, 5, 6, 11, 12]
-  stayDays: [5, 8]
+  stayDays: [7, 14]
   about: >-
     A flat desert island with pale beaches, almost no rain and a steady winter wind. One day
     covers the sights, which leaves the rest for the water and live music in the evening.

@@ -9,7 +9,7 @@
   airport: CUR
   station: wmo-9120/78988
   bestMonths: [2, 3, 4, 5, 6, 7, 8]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 50
   about: >-
     Curaçao has a real Dutch colonial port and dozens of small coves where the reef starts a few

@@ -9,8 +9,8 @@
   airport: PFO
   station: wmo-9120/17600
   rainStation: dwd-klimatafel/176000
-  bestMonths: [4, 5, 6, 9, 10, 11]
-  stayDays: [5, 10]
+  bestMonths: [4, 5, 6, 7, 8, 9, 10, 11]
+  stayDays: [5, 14]
   about: >-
     An easy-going resort in western Cyprus where Roman remains lie between the hotels. A coastal
     path links most of it, and swimming lasts into November. Wine villages and the wild Akamas
@@ -40,7 +40,7 @@
   airport: LCA
   station: dwd-climat/17609
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 7]
+  stayDays: [5, 14]
   about: >-
     The south-east corner of Cyprus has the island's palest sand and shallowest bays. The town
     centre is for clubbing in summer, while families head round the cape to Protaras.

@@ -1,6 +1,6 @@
 - id: prague
   name: Prague
-  otherNames: [Praha]
+  otherNames: [Praha, Czech Republic]
   region: europe
   breakTypes: [city, culture]
   lat: 50.09
@@ -30,7 +30,7 @@
 
 - id: cesky-krumlov
   name: Český Krumlov
-  otherNames: [Krumlov, South Bohemia]
+  otherNames: [Krumlov, South Bohemia, Czech Republic]
   region: europe
   breakTypes: [culture, nature]
   lat: 48.81

@@ -140,7 +140,7 @@
   see:
     Frauenkirche: The black stones in its walls are originals, saved from the rubble.
     Zwinger: Pavilions round a courtyard hold Raphael's Sistine Madonna and the royal porcelain.
-    Green Vault: A treasury that includes a cherry stone carved with dozens of faces.
+    Green Vault: A treasury that includes a cherry stone carved with over a hundred faces.
     Bastei: A stone bridge threads between rock pillars high above the Elbe.
   eatDrink:
     Stollen: The buttery Christmas loaf, sold with a seal when baked in Dresden.
@@ -226,7 +226,7 @@
   airport: BER
   station: wmo-9120/10093
   bestMonths: [6, 7, 8, 9]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   about: >-
     Germany's largest island has white wooden resorts, beech woods on chalk
     cliffs and long, shallow Baltic beaches. Rent a Strandkorb, the hooded

@@ -9,7 +9,7 @@
   airport: PUJ
   station: dwd-klimatafel/784790
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 80
   about: >-
     The eastern tip of the Dominican Republic is one long line of coconut palms and
@@ -56,7 +56,7 @@
   eatDrink:
     La bandera: The daily lunch of rice, red beans and stewed meat.
     Sancocho: A weekend stew of root vegetables and up to seven meats.
-    Morir soñando: Orange juice whisked into cold milk, and better than it sounds.
+    Morir soñando: Orange juice whisked into cold milk; the name means to die dreaming.
   stay:
     Zona Colonial: Small hotels in sixteenth-century houses, with everything on foot.
     Piantini: Modern towers and smart restaurants, a slow taxi ride from the sights.

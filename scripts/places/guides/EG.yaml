@@ -47,8 +47,8 @@
     Start each day at dawn, when the balloons are up and the stone is still cool. Most river
     cruises begin or end here.
   see:
-    Karnak: One hall alone has 134 columns, some with their paint newly cleaned.
-    Valley of the Kings: The standard ticket covers three tombs; Seti I is separate and the finest.
+    Karnak: One hall alone has 134 columns, with ancient paint still showing near the top.
+    Valley of the Kings: Tombs take turns to open, and that of Seti I has the finest painting.
     Luxor Temple: Save it for after dark, when floodlights sharpen the carving.
     Temple of Hatshepsut: Three terraces set against a cliff, without a scrap of shade on the approach.
     Medinet Habu: Deep-cut battle scenes and original colour, and most tour groups skip it.
@@ -63,7 +63,7 @@
 
 - id: aswan
   name: Aswan
-  otherNames: [Abu Simbel]
+  otherNames: [Abu Simbel, Nile cruise]
   region: africa
   breakTypes: [culture, nature]
   lat: 24.09
@@ -110,7 +110,7 @@
     Citadel of Qaitbay: Built on the site of the ancient lighthouse, partly from its fallen stones.
     Bibliotheca Alexandrina: A tilted disc of a library with one vast reading room in terraces.
     Catacombs of Kom El Shoqafa: Down a spiral stair, Egyptian gods are carved wearing Roman armour.
-    Montaza Palace: The building is closed, but the royal gardens and coves are open to all.
+    Montaza Palace: A khedive's turreted summer house, seen from the gardens and coves around it.
   eatDrink:
     Kebda Iskandarani: Sliced liver fried with chilli and garlic, packed into a soft roll.
     Sayadeya: Fish with rice turned brown by slowly cooked onions.
@@ -122,7 +122,7 @@
 
 - id: sharm-el-sheikh
   name: Sharm el-Sheikh
-  otherNames: [Sharm, Sinai]
+  otherNames: [Sharm, Sinai, Red Sea]
   region: africa
   breakTypes: [beach, nature]
   lat: 27.91
@@ -132,8 +132,8 @@
   station: wmo-9120/62460
   stationNote: >-
     The station is at the resort's own airport, on the same low coastal plain.
-  bestMonths: [3, 4, 5, 10, 11]
-  stayDays: [5, 10]
+  bestMonths: [1, 2, 3, 4, 5, 10, 11, 12]
+  stayDays: [5, 14]
   sightsWithinKm: 90
   about: >-
     A string of resorts at the tip of Sinai, where the reef begins at the end of the jetty. Many
@@ -163,8 +163,8 @@
   elevation: 10
   airport: HRG
   station: wmo-9120/62463
-  bestMonths: [3, 4, 5, 10, 11]
-  stayDays: [5, 10]
+  bestMonths: [1, 2, 3, 4, 5, 10, 11, 12]
+  stayDays: [5, 14]
   sightsWithinKm: 50
   about: >-
     The mainland Red Sea coast has shallow, sandy bays that suit families, and steady wind for

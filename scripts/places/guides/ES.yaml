@@ -1,5 +1,6 @@
 - id: barcelona
   name: Barcelona
+  otherNames: [Catalonia]
   region: europe
   breakTypes: [city, culture, beach]
   lat: 41.39
@@ -61,7 +62,7 @@
 
 - id: seville
   name: Seville
-  otherNames: [Sevilla, Andalusia]
+  otherNames: [Sevilla, Andalusia, Andalucía]
   region: europe
   breakTypes: [city, culture, food]
   lat: 37.39
@@ -91,6 +92,7 @@
 
 - id: granada
   name: Granada
+  otherNames: [Alhambra, Andalusia]
   region: europe
   breakTypes: [culture, city, mountains]
   lat: 37.18
@@ -122,7 +124,7 @@
 
 - id: cordoba
   name: Córdoba
-  otherNames: [Cordova]
+  otherNames: [Cordova, Andalusia]
   region: europe
   breakTypes: [culture, city, food]
   lat: 37.88
@@ -187,7 +189,7 @@
 
 - id: malaga
   name: Málaga
-  otherNames: [Costa del Sol, Marbella, Torremolinos]
+  otherNames: [Costa del Sol, Marbella, Torremolinos, Andalusia, Fuengirola, Benalmádena]
   region: europe
   breakTypes: [beach, city, culture]
   lat: 36.72
@@ -195,8 +197,8 @@
   elevation: 10
   airport: AGP
   station: wmo-9120/08482
-  bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [3, 7]
+  bestMonths: [4, 5, 6, 7, 8, 9, 10]
+  stayDays: [3, 10]
   sightsWithinKm: 60
   about: >-
     The Costa del Sol's port city has a marble-paved centre, a run of good museums and a beach
@@ -218,7 +220,7 @@
 
 - id: san-sebastian
   name: San Sebastián
-  otherNames: [Donostia]
+  otherNames: [Donostia, Basque Country]
   region: europe
   breakTypes: [food, beach, city]
   lat: 43.32
@@ -243,14 +245,14 @@
   stay:
     Centro: Handsome blocks behind the beach, quieter at night than the old town.
     Gros: The surfers' side of the river, with good bars of its own.
-  next: [bilbao, madrid, barcelona]
+  next: [bilbao, biarritz, madrid]
   listedAs:
     Monte Igueldo: Funicular de Igueldo
     Peine del Viento: Peine del Viento XV
 
 - id: bilbao
   name: Bilbao
-  otherNames: [Bilbo]
+  otherNames: [Bilbo, Basque Country]
   region: europe
   breakTypes: [city, food, culture]
   lat: 43.26
@@ -279,7 +281,7 @@
 
 - id: mallorca
   name: Mallorca
-  otherNames: [Majorca, Palma, Balearic Islands]
+  otherNames: [Majorca, Palma, Balearic Islands, Balearics, Alcúdia, Pollença]
   region: europe
   breakTypes: [beach, nature, city]
   lat: 39.57
@@ -288,7 +290,7 @@
   airport: PMI
   station: wmo-9120/08301
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 80
   about: >-
     The largest Balearic island has long family beaches in the north, narrow coves in the
@@ -310,7 +312,7 @@
 
 - id: menorca
   name: Menorca
-  otherNames: [Minorca, Mahón, Balearic Islands]
+  otherNames: [Minorca, Mahón, Balearic Islands, Balearics, Ciutadella]
   region: europe
   breakTypes: [beach, nature]
   lat: 39.95
@@ -319,7 +321,7 @@
   airport: MAH
   station: wmo-9120/08314
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   about: >-
     Low, quiet and criss-crossed by dry-stone walls, with white coves in the south and red ones
     in the north. Many beaches need a walk through pines. Check the wind each morning and go to
@@ -345,7 +347,7 @@
 
 - id: ibiza
   name: Ibiza
-  otherNames: [Eivissa, Formentera, Balearic Islands]
+  otherNames: [Eivissa, Formentera, Balearic Islands, Balearics]
   region: europe
   breakTypes: [beach, nature]
   lat: 38.91
@@ -354,7 +356,7 @@
   airport: IBZ
   station: wmo-9120/08373
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     The clubs run from about May to October and keep to a few corners of the island. The rest is
     pine woods, red earth and small coves, for which you will want a car.
@@ -377,7 +379,7 @@
 
 - id: tenerife
   name: Tenerife
-  otherNames: [Canary Islands, Canaries, Costa Adeje]
+  otherNames: [Canary Islands, Canaries, Costa Adeje, Los Cristianos, Playa de las Américas]
   region: europe
   breakTypes: [beach, nature, mountains]
   lat: 28.09
@@ -385,8 +387,8 @@
   elevation: 30
   airport: TFS
   station: wmo-9120/60025
-  bestMonths: [1, 2, 3, 4, 5, 9, 10, 11, 12]
-  stayDays: [7, 10]
+  bestMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+  stayDays: [7, 14]
   sightsWithinKm: 90
   about: >-
     Spain's highest mountain splits the island in two: a dry south with the resorts and winter
@@ -408,7 +410,7 @@
 
 - id: gran-canaria
   name: Gran Canaria
-  otherNames: [Canary Islands, Canaries, Las Palmas, Maspalomas]
+  otherNames: [Canary Islands, Canaries, Las Palmas, Maspalomas, Playa del Inglés]
   region: europe
   breakTypes: [beach, nature]
   lat: 27.76
@@ -416,15 +418,15 @@
   elevation: 20
   airport: LPA
   station: wmo-9120/60030
-  bestMonths: [1, 2, 3, 4, 5, 9, 10, 11, 12]
-  stayDays: [7, 10]
+  bestMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+  stayDays: [7, 14]
   sightsWithinKm: 60
   about: >-
     A round island with dunes at the bottom, a proper city at the top and deep ravines in
     between. The mountain roads are slow, so allow a whole day for the middle and take a jumper.
   see:
     Maspalomas Dunes: Marked paths cross the sand to the sea; it burns bare feet by noon.
-    Roque Nublo: A volcanic pillar on a high plateau; check whether the trail needs booking.
+    Roque Nublo: A volcanic pillar on a high plateau, with Tenerife floating on the horizon.
     Vegueta: The oldest quarter of Las Palmas, with wooden balconies and a Columbus museum.
     Puerto de Mogán: A low white harbour village threaded with footbridges and bougainvillea.
   eatDrink:
@@ -438,7 +440,7 @@
 
 - id: lanzarote
   name: Lanzarote
-  otherNames: [Canary Islands, Canaries, Arrecife]
+  otherNames: [Canary Islands, Canaries, Arrecife, Playa Blanca, Puerto del Carmen]
   region: europe
   breakTypes: [beach, nature]
   lat: 28.96
@@ -446,8 +448,8 @@
   elevation: 20
   airport: ACE
   station: wmo-9120/60040
-  bestMonths: [2, 3, 4, 5, 6, 9, 10, 11, 12]
-  stayDays: [5, 10]
+  bestMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+  stayDays: [5, 14]
   about: >-
     Eruptions in the 1730s buried much of the island in lava, and the artist César Manrique
     later persuaded it to keep its houses low and white. It hardly rains, but the wind rarely

@@ -9,7 +9,7 @@
   airport: NAN
   station: wmo-9120/91680
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 130
   about: >-
     The beaches you are picturing are on the small islands west of Nadi, most with a single

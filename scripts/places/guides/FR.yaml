@@ -32,7 +32,7 @@
 
 - id: nice
   name: Nice
-  otherNames: [French Riviera, Côte d'Azur, Cannes]
+  otherNames: [French Riviera, Côte d'Azur, Cannes, Antibes, South of France]
   region: europe
   breakTypes: [beach, city, food]
   lat: 43.7
@@ -58,11 +58,11 @@
   stay:
     Vieux Nice: Steps from the sea, in tall houses that seldom have lifts.
     Le Port: Where locals go out to eat, with a direct tram to the airport.
-  next: [monaco, provence, corsica]
+  next: [monaco, provence, corsica, cinque-terre]
 
 - id: provence
   name: Provence
-  otherNames: [Avignon, Luberon, Arles]
+  otherNames: [Avignon, Luberon, Arles, South of France]
   region: europe
   breakTypes: [culture, food, nature]
   lat: 43.95
@@ -71,7 +71,7 @@
   airport: MRS
   station: wmo-9120/07563
   bestMonths: [4, 5, 6, 7, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
     Inland Provence is Roman towns, hill villages and a market somewhere every
@@ -291,7 +291,7 @@
     Porto-Vecchio: Near the shallow sands of Palombaggia and Santa Giulia, and crowded in August.
     Calvi: A citadel, a long beach and a little train along the shore.
     Ajaccio: Napoleon's home town stays open all year and works without a car.
-  next: [nice, marseille]
+  next: [sardinia, nice, marseille]
 
 - id: loire-valley
   name: Loire Valley
@@ -301,7 +301,7 @@
   lat: 47.41
   lon: 0.98
   elevation: 60
-  airport: TUF
+  airport: CDG
   station: wmo-9120/07240
   bestMonths: [5, 6, 7, 8, 9]
   stayDays: [3, 6]
@@ -392,7 +392,7 @@
 
 - id: annecy
   name: Annecy
-  otherNames: [Lake Annecy]
+  otherNames: [Lake Annecy, French Alps]
   region: europe
   breakTypes: [nature, mountains]
   lat: 45.9

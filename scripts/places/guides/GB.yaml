@@ -1,5 +1,6 @@
 - id: london
   name: London
+  otherNames: [England]
   region: europe
   breakTypes: [city, culture, food]
   lat: 51.51
@@ -31,6 +32,7 @@
 
 - id: edinburgh
   name: Edinburgh
+  otherNames: [Scotland]
   region: europe
   breakTypes: [city, culture]
   lat: 55.95
@@ -61,6 +63,7 @@
 
 - id: bath
   name: Bath
+  otherNames: [England, Somerset]
   region: europe
   breakTypes: [culture, city]
   lat: 51.38
@@ -90,6 +93,7 @@
 
 - id: york
   name: York
+  otherNames: [England, Yorkshire]
   region: europe
   breakTypes: [culture, city]
   lat: 53.96
@@ -120,7 +124,7 @@
 
 - id: cornwall
   name: Cornwall
-  otherNames: [St Ives, Newquay, Penzance]
+  otherNames: [St Ives, Newquay, Penzance, England]
   region: europe
   breakTypes: [beach, nature, food]
   lat: 50.21
@@ -129,7 +133,7 @@
   airport: NQY
   station: wmo-9120/03808
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 90
   about: >-
     The north coast has surf and cliffs, the south has wooded creeks and calmer
@@ -153,7 +157,7 @@
 
 - id: lake-district
   name: Lake District
-  otherNames: [Windermere, Keswick, Ambleside, Cumbria]
+  otherNames: [Windermere, Keswick, Ambleside, Cumbria, England]
   region: europe
   breakTypes: [nature, mountains]
   lat: 54.43
@@ -184,7 +188,7 @@
 
 - id: isle-of-skye
   name: Isle of Skye
-  otherNames: [Skye, Portree, Scottish Highlands]
+  otherNames: [Skye, Portree, Scottish Highlands, Scotland, Hebrides]
   region: europe
   breakTypes: [nature, mountains]
   lat: 57.41
@@ -218,7 +222,7 @@
 
 - id: snowdonia
   name: Snowdonia
-  otherNames: [Eryri, North Wales, Betws-y-Coed]
+  otherNames: [Eryri, North Wales, Betws-y-Coed, Wales, Snowdon]
   region: europe
   breakTypes: [mountains, nature]
   lat: 53.09
@@ -250,7 +254,7 @@
 
 - id: cotswolds
   name: Cotswolds
-  otherNames: [Bibury, Bourton-on-the-Water, Stow-on-the-Wold]
+  otherNames: [Bibury, Bourton-on-the-Water, Stow-on-the-Wold, England]
   region: europe
   breakTypes: [nature, culture]
   lat: 51.88
@@ -284,7 +288,7 @@
 
 - id: belfast
   name: Belfast
-  otherNames: [Causeway Coast, Northern Ireland]
+  otherNames: [Causeway Coast, Northern Ireland, Giant's Causeway]
   region: europe
   breakTypes: [city, culture, nature]
   lat: 54.6

@@ -9,7 +9,7 @@
   airport: BJL
   station: wmo-9120/61701
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 50
   about: >-
     A sliver of a country along one river, English-speaking and rainless all winter. The beaches

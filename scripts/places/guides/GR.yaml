@@ -30,7 +30,7 @@
 
 - id: santorini
   name: Santorini
-  otherNames: [Thira, Oia, Cyclades]
+  otherNames: [Thira, Oia, Cyclades, Greek islands, Fira]
   region: europe
   breakTypes: [beach, nature, food]
   lat: 36.42
@@ -61,7 +61,7 @@
 
 - id: mykonos
   name: Mykonos
-  otherNames: [Cyclades]
+  otherNames: [Cyclades, Greek islands]
   region: europe
   breakTypes: [beach, culture]
   lat: 37.45
@@ -95,7 +95,7 @@
 
 - id: crete
   name: Crete
-  otherNames: [Kriti, Heraklion, Chania]
+  otherNames: [Kriti, Heraklion, Chania, Rethymno, Greek islands]
   region: europe
   breakTypes: [beach, culture, food]
   lat: 35.37
@@ -127,7 +127,7 @@
 
 - id: rhodes
   name: Rhodes
-  otherNames: [Rodos, Lindos]
+  otherNames: [Rodos, Lindos, Greek islands]
   region: europe
   breakTypes: [beach, culture]
   lat: 36.44
@@ -136,7 +136,7 @@
   airport: RHO
   station: wmo-6190/6GR16749
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
     The Knights of St John left a complete walled town here, and people still live in it. The
@@ -163,7 +163,7 @@
 
 - id: corfu
   name: Corfu
-  otherNames: [Kerkyra]
+  otherNames: [Kerkyra, Greek islands]
   region: europe
   breakTypes: [beach, culture, nature]
   lat: 39.62
@@ -172,7 +172,7 @@
   airport: CFU
   station: dwd-climat/16641
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   about: >-
     Wet winters keep Corfu green with olives and cypresses, and four centuries of Venetian rule
     show in its town and cooking. Look for sand on the west coast and pebble coves facing
@@ -197,7 +197,7 @@
 
 - id: zakynthos
   name: Zakynthos
-  otherNames: [Zante]
+  otherNames: [Zante, Greek islands]
   region: europe
   breakTypes: [beach, nature]
   lat: 37.78
@@ -206,12 +206,12 @@
   airport: ZTH
   station: dwd-climat/16719
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [5, 7]
+  stayDays: [5, 14]
   about: >-
     White cliffs drop into milky blue water on one side of the island, and loggerhead turtles
     nest in the sand on the other. The party crowd keeps to Laganas and is easy to avoid.
   see:
-    Navagio: See the shipwreck cove from a boat or the viewpoint, as rockfalls close the beach.
+    Navagio: A rusting wreck lies under crumbling cliffs, to be admired from a distance.
     Blue Caves: Go in the morning, in a boat small enough to get inside.
     Gerakas: A protected turtle beach that everyone must leave by sunset.
     Keri: A stone village near the cliffs where people go to watch the sun set.
@@ -240,9 +240,9 @@
   bestMonths: [4, 5, 6, 9, 10]
   stayDays: [2, 3]
   about: >-
-    Six working monasteries stand on top of rock pillars at the edge of the Thessalian plain.
-    Each closes on different weekdays, and all have steps and a dress code. Old footpaths
-    between them avoid the coaches.
+    Six working monasteries stand on top of rock pillars at the edge of the Thessalian plain. All
+    have steps and a dress code, and three make a full day. Old footpaths between them avoid the
+    coaches.
   see:
     Great Meteoron: The largest, with a smoke-blackened kitchen and shelves of monks' skulls.
     Varlaam: Keeps the winch and net that once hauled up visitors.

@@ -1,6 +1,6 @@
 - id: antigua-guatemala
   name: Antigua Guatemala
-  otherNames: [La Antigua]
+  otherNames: [La Antigua, Lake Atitlán]
   region: caribbean
   breakTypes: [culture, mountains]
   lat: 14.56

@@ -26,4 +26,4 @@
   stay:
     Tumon: Beachfront towers and shopping centres, manageable without a car.
     Hagåtña Bay: Quieter, and near the Wednesday night market.
-  next: [palau, cairns]
+  next: [palau, tokyo, seoul]

@@ -9,8 +9,8 @@
   airport: RTB
   station: dwd-climat-short/78705
   stationNote: La Ceiba is at sea level on the facing shore, with only open water between.
-  bestMonths: [3, 4, 5, 6, 7, 8]
-  stayDays: [5, 8]
+  bestMonths: [2, 3, 4, 5, 6, 7, 8]
+  stayDays: [5, 10]
   about: >-
     A long, hilly island on the Mesoamerican Reef, where many people come to learn to dive. Most
     sites are ten minutes from the jetty, and English is widely spoken. Bring repellent for the

@@ -1,5 +1,6 @@
 - id: dubrovnik
   name: Dubrovnik
+  otherNames: [Dalmatia]
   region: europe
   breakTypes: [culture, city, beach]
   lat: 42.64
@@ -8,7 +9,7 @@
   airport: DBV
   station: ghcn-9120/HRE00155411
   bestMonths: [5, 6, 9, 10]
-  stayDays: [3, 4]
+  stayDays: [3, 7]
   about: >-
     A former merchant republic, wholly enclosed by walls that rise from the sea. It is small and
     very popular, so check the cruise timetable and spend the busiest day on an island.
@@ -39,7 +40,7 @@
   airport: SPU
   station: wmo-9120/14445
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [2, 4]
+  stayDays: [2, 7]
   about: >-
     A Roman emperor built a retirement palace here and the town simply moved in, hanging its
     washing between the columns. It is also the main ferry port for the Dalmatian islands.
@@ -59,6 +60,7 @@
 
 - id: hvar
   name: Hvar
+  otherNames: [Dalmatia]
   region: europe
   breakTypes: [beach, food, nature]
   lat: 43.17
@@ -101,7 +103,7 @@
   airport: PUY
   station: ghcn-9120/SIE00115166
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [3, 7]
+  stayDays: [3, 10]
   about: >-
     This Istrian fishing town was once an island, and its houses still drop straight into the
     water. Street signs are in Italian as well as Croatian. Inland are hill towns, olive mills

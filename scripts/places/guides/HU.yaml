@@ -38,7 +38,7 @@
   airport: BUD
   station: wmo-9120/12935
   bestMonths: [6, 7, 8, 9]
-  stayDays: [4, 8]
+  stayDays: [4, 10]
   sightsWithinKm: 70
   about: >-
     Hungary's substitute for a sea is 77 km long, milky green and warm by late

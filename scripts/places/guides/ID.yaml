@@ -1,6 +1,6 @@
 - id: bali
   name: Bali
-  otherNames: [Ubud, Denpasar, Seminyak]
+  otherNames: [Ubud, Denpasar, Seminyak, Canggu, Uluwatu, Nusa Dua, Sanur]
   region: asia
   breakTypes: [beach, culture, nature]
   lat: -8.62
@@ -54,7 +54,7 @@
     puppets. It lies between Java's two greatest temples, one Buddhist and one
     Hindu, with Mount Merapi smoking to the north.
   see:
-    Borobudur: Climbing to the bell-shaped stupas takes a timed ticket, and numbers are capped.
+    Borobudur: Walk its carved galleries clockwise, level by level, up to the bell-shaped stupas.
     Prambanan: Ninth-century spires that form the backdrop to Ramayana dances on dry-season nights.
     Kraton: The sultan's palace, where retainers in batik play gamelan on many mornings.
     Taman Sari: Royal bathing pools, overlooked by the tower from which the ruler watched.
@@ -100,7 +100,7 @@
   stay:
     Labuan Bajo: Dive shops and hillside rooms looking over the harbour.
     Waecicu: Beach resorts just north of town, several with their own jetties.
-  next: [lombok, bali]
+  next: [lombok, bali, raja-ampat]
   listedAs:
     Padar: Padar Besar Island
   unlisted:
@@ -117,14 +117,14 @@
   airport: LOP
   station: dwd-climat/97240
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 12]
   sightsWithinKm: 60
   about: >-
     Bali's neighbour is drier, emptier and mostly Muslim, with surf bays along
     the south and one huge volcano in the north. Off its corner lie the three
     tiny Gili islands, where bicycles and pony carts replace cars.
   see:
-    Mount Rinjani: Reaching the crater rim takes two hard days; trails close from January to March.
+    Mount Rinjani: Reaching the crater rim takes two hard days, and the trails shut in the rains.
     Gili Trawangan: The party island of the three, with green turtles grazing off its beach.
     Tanjung Aan: A double bay where some of the sand is round like peppercorns.
     Tiu Kelep: You wade a river to reach this waterfall in the forest above Senaru.
@@ -162,7 +162,7 @@
     Piaynemo: Wooden stairs climb to a deck above a lagoon of cone-shaped islets.
     Kri: Its eastern cape holds a record for fish species counted on one dive.
     Waigeo: Guides lead pre-dawn walks to the trees where rare red-plumed birds display.
-    Wayag: The remotest maze of islets; ask locally whether boats are being admitted.
+    Wayag: The remotest maze of islets, so far out that few trips include it.
   eatDrink:
     Papeda: Clear sago porridge, slurped with yellow turmeric fish soup.
     Ikan bakar colo-colo: The day's catch grilled, with chopped chilli, tomato and lime.

@@ -29,7 +29,7 @@
 
 - id: galway
   name: Galway
-  otherNames: [Connemara, Cliffs of Moher]
+  otherNames: [Connemara, Cliffs of Moher, Wild Atlantic Way]
   region: europe
   breakTypes: [culture, nature, food]
   lat: 53.27

@@ -1,6 +1,6 @@
 - id: delhi
   name: Delhi
-  otherNames: [New Delhi]
+  otherNames: [New Delhi, Golden Triangle]
   region: asia
   breakTypes: [city, culture, food]
   lat: 28.61
@@ -9,7 +9,7 @@
   airport: DEL
   station: wmo-9120/42182
   rainStation: dwd-climat/42182
-  bestMonths: [2, 3, 10, 11]
+  bestMonths: [2, 3, 10]
   stayDays: [3, 4]
   about: >-
     One dynasty after another built a capital here, and their tombs turn up in
@@ -32,7 +32,7 @@
 
 - id: agra
   name: Agra
-  otherNames: [Taj Mahal]
+  otherNames: [Taj Mahal, Golden Triangle]
   region: asia
   breakTypes: [culture]
   lat: 27.17
@@ -48,7 +48,7 @@
     two hours from Delhi by the fastest train. Stay the night to reach the Taj
     at sunrise. Fog often hides it on December and January mornings.
   see:
-    Taj Mahal: Closed on Fridays; carry almost nothing, as security turns away food and tripods.
+    Taj Mahal: The marble is inlaid with flowers of coloured stone; check its weekly closing day.
     Agra Fort: Shah Jahan spent his last years confined here, in sight of his wife's tomb.
     Fatehpur Sikri: Akbar's red stone capital, abandoned after about fourteen years.
     Mehtab Bagh: A garden across the river, for the Taj at sunset without the crush.
@@ -63,7 +63,7 @@
 
 - id: jaipur
   name: Jaipur
-  otherNames: [Rajasthan]
+  otherNames: [Rajasthan, Golden Triangle]
   region: asia
   breakTypes: [culture, city]
   lat: 26.92
@@ -104,7 +104,7 @@
   station: wmo-9120/43192
   rainStation: dwd-climat/43192
   bestMonths: [1, 2, 3, 11, 12]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 70
   about: >-
     Four and a half centuries of Portuguese rule left whitewashed churches,
@@ -131,7 +131,7 @@
 
 - id: kerala
   name: Kerala
-  otherNames: [Kochi, Cochin, Alleppey, Alappuzha]
+  otherNames: [Kochi, Cochin, Alleppey, Alappuzha, Munnar, Varkala]
   region: asia
   breakTypes: [nature, beach, food]
   lat: 9.5
@@ -141,7 +141,7 @@
   station: wmo-9120/43352
   rainStation: none
   bestMonths: [1, 2, 3, 12]
-  stayDays: [7, 12]
+  stayDays: [7, 14]
   sightsWithinKm: 120
   about: >-
     A narrow green state with beaches on one side, tea hills on the other and a
@@ -159,7 +159,7 @@
   stay:
     Alappuzha: Canal-side homestays and the jetties where most houseboats begin.
     Varkala: Guesthouses along a red cliff, for a last few days by the sea.
-  next: [goa, maldives, galle]
+  next: [goa, maldives, galle, andaman-islands]
 
 - id: mumbai
   name: Mumbai
@@ -238,7 +238,7 @@
   station: wmo-9120/42034
   rainStation: none
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 150
   about: >-
     A high desert behind the Himalaya, with Tibetan Buddhist monasteries on
@@ -324,7 +324,7 @@
 
 - id: andaman-islands
   name: Andaman Islands
-  otherNames: [Havelock, Swaraj Dweep, Port Blair]
+  otherNames: [Havelock, Swaraj Dweep, Port Blair, Andamans, Sri Vijaya Puram]
   region: asia
   breakTypes: [beach, nature]
   lat: 11.9
@@ -333,7 +333,7 @@
   airport: IXZ
   station: dwd-climat/43333
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [6, 9]
+  stayDays: [6, 12]
   sightsWithinKm: 60
   about: >-
     Indian territory, but much nearer to Myanmar, these islands have rainforest

@@ -20,7 +20,7 @@
     Hallgrímskirkja: The concrete church imitates basalt columns, and a lift goes up the tower.
     Þingvellir: Walk through a rift between tectonic plates to where parliament met in 930.
     Gullfoss: A glacial river drops twice into a canyon, ten minutes beyond the geysers.
-    Blue Lagoon: Milky geothermal water near the airport; book ahead and check for volcanic closures.
+    Blue Lagoon: Milky geothermal water in an active lava field, on the way to the airport.
   eatDrink:
     Pylsa: A hot dog made partly of lamb; ask for one with everything.
     Plokkfiskur: Fish mashed with potato and white sauce, beside sweet dark rye bread.

@@ -15,7 +15,7 @@
     only good way between them. Plan one big sight a day and carry a bottle for the drinking
     fountains. Churches want shoulders and knees covered.
   see:
-    Colosseum: The ticket also covers the Forum and Palatine, which take longer to see.
+    Colosseum: Leave more time for the Forum and Palatine next door than for the arena.
     Pantheon: Rain still falls through the hole in its ancient concrete dome.
     Vatican Museums: The Sistine Chapel comes at the end of a very long one-way route.
     Galleria Borghese: Bernini's best marbles, with numbers capped so that you can see them.
@@ -30,7 +30,7 @@
 
 - id: florence
   name: Florence
-  otherNames: [Firenze]
+  otherNames: [Firenze, Tuscany]
   region: europe
   breakTypes: [culture, city, food]
   lat: 43.77
@@ -60,7 +60,8 @@
 
 - id: tuscany
   name: Tuscany
-  otherNames: [Toscana, Siena, Chianti, Val d'Orcia]
+  otherNames:
+    [Toscana, Siena, Chianti, Val d'Orcia, Pisa, San Gimignano, Montepulciano, Montalcino, Pienza]
   region: europe
   breakTypes: [food, culture, nature]
   lat: 43.32
@@ -69,7 +70,7 @@
   airport: FLR
   station: wmo-9120/16172
   bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 100
   about: >-
     Take a farmhouse and a car near Siena and see one hill town a day. The fields are green in
@@ -151,7 +152,7 @@
 
 - id: naples
   name: Naples
-  otherNames: [Napoli, Pompeii]
+  otherNames: [Napoli, Pompeii, Vesuvius]
   region: europe
   breakTypes: [city, food, culture]
   lat: 40.85
@@ -213,7 +214,7 @@
 
 - id: cinque-terre
   name: Cinque Terre
-  otherNames: [Manarola, Liguria, Italian Riviera]
+  otherNames: [Manarola, Liguria, Italian Riviera, Vernazza, La Spezia]
   region: europe
   breakTypes: [nature, beach, food]
   lat: 44.13
@@ -243,7 +244,7 @@
 
 - id: lake-como
   name: Lake Como
-  otherNames: [Lago di Como, Bellagio, Italian Lakes]
+  otherNames: [Lago di Como, Bellagio, Italian Lakes, Varenna]
   region: europe
   breakTypes: [nature, mountains, culture]
   lat: 45.99
@@ -251,7 +252,7 @@
   elevation: 210
   airport: MXP
   station: wmo-9120/06770
-  bestMonths: [4, 5, 6, 7, 9]
+  bestMonths: [4, 5, 6, 7, 8, 9]
   stayDays: [3, 5]
   about: >-
     A deep, forked lake with villas along the shore and mountains rising straight behind. Stay
@@ -273,7 +274,7 @@
 
 - id: lake-garda
   name: Lake Garda
-  otherNames: [Lago di Garda, Sirmione, Verona, Italian Lakes]
+  otherNames: [Lago di Garda, Sirmione, Verona, Italian Lakes, Malcesine, Riva del Garda]
   region: europe
   breakTypes: [nature, beach, mountains]
   lat: 45.5
@@ -282,7 +283,7 @@
   airport: VRN
   station: wmo-9120/16090
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   sightsWithinKm: 60
   about: >-
     Italy's largest lake is wide and warm in the south, with campsites and theme parks, and
@@ -313,7 +314,7 @@
   airport: VCE
   station: dwd-climat/16033
   bestMonths: [1, 2, 3, 6, 7, 8, 9]
-  stayDays: [5, 8]
+  stayDays: [5, 10]
   sightsWithinKm: 60
   about: >-
     Pale rock towers rise from mown meadows and turn pink at dusk. Lifts do most of the
@@ -347,7 +348,7 @@
   airport: CTA
   station: wmo-9120/16420
   bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Sicily's oldest resort sits on a ledge high above the sea, with Etna smoking to the south. A
     cable car links the town to its pebble coves. The main street is busiest when cruise ships
@@ -403,7 +404,7 @@
 
 - id: sardinia
   name: Sardinia
-  otherNames: [Sardegna, Olbia, Costa Smeralda]
+  otherNames: [Sardegna, Olbia, Costa Smeralda, Alghero]
   region: europe
   breakTypes: [beach, nature]
   lat: 40.92
@@ -416,8 +417,8 @@
   sightsWithinKm: 130
   about: >-
     People come for the clear water, over white sand and between granite boulders. The island is
-    big, so pick one end and hire a car; this guide covers the north. Several beaches cap
-    numbers in summer and must be reserved.
+    big, so pick one end and hire a car; this guide covers the north. The best-known coves fill
+    early in July and August.
   see:
     La Maddalena: A short ferry from Palau, and the start of boat days round the archipelago.
     Cala Luna: A beach with shady caves, reached by boat from Cala Gonone.
@@ -430,13 +431,13 @@
   stay:
     San Teodoro: Long, shallow beaches half an hour from the airport.
     Cannigione: A relaxed harbour village next door to the Costa Smeralda.
-  next: [rome, cinque-terre, palermo]
+  next: [corsica, rome, palermo]
   unlisted:
     Cala Luna: A beach; the lists hold only the Bue Marino cave on the same boat route.
 
 - id: puglia
   name: Puglia
-  otherNames: [Apulia, Bari, Alberobello, Monopoli]
+  otherNames: [Apulia, Bari, Alberobello, Monopoli, Lecce, Ostuni, Polignano a Mare]
   region: europe
   breakTypes: [food, beach, culture]
   lat: 40.95
@@ -445,8 +446,8 @@
   airport: BRI
   station: wmo-9120/16270
   stationNote: Bari is on the same low Adriatic shore, with no hills between.
-  bestMonths: [5, 6, 9, 10]
-  stayDays: [5, 10]
+  bestMonths: [5, 6, 7, 9, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 110
   about: >-
     Italy's heel is flat olive country dotted with white towns and edged by rocky swimming

@@ -1,5 +1,6 @@
 - id: negril
   name: Negril
+  otherNames: [Seven Mile Beach]
   region: caribbean
   breakTypes: [beach]
   lat: 18.28
@@ -9,7 +10,7 @@
   station: dwd-climat/78388
   stationNote: Montego Bay is at sea level along the same coast.
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 70
   about: >-
     Jamaica's western tip has a long, shallow beach on one side of town and low limestone cliffs

@@ -55,6 +55,6 @@
   stay:
     Protected area: Goat-hair tents deep in the desert, reached only by four-wheel drive.
     Disah: Camps with more plumbing that you can drive to yourself.
-  next: [petra, alula]
+  next: [petra, sharm-el-sheikh, alula]
   listedAs:
     Khazali Canyon: Khaz'ali Canyon

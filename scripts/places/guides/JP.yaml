@@ -26,7 +26,7 @@
   stay:
     Shinjuku: Trains to everywhere and late dinners, though the station takes days to learn.
     Asakusa: Low-rise and early to bed, with direct trains to both airports.
-  next: [mount-fuji, kyoto, takayama]
+  next: [mount-fuji, kyoto, takayama, niseko]
 
 - id: kyoto
   name: Kyoto
@@ -77,7 +77,7 @@
   see:
     Osaka Castle: The keep is a concrete museum; the moats and giant wall stones are old.
     Dōtonbori: A canal-side street where mechanical crabs and pufferfish hang above the diners.
-    Universal Studios Japan: The Nintendo area often needs a timed ticket, so claim one on arrival.
+    Universal Studios Japan: Has its own Hogwarts and a walk-through Nintendo world, both calmer on weekdays.
     Umeda Sky Building: Escalators cross thin air between two towers to reach an open roof.
   eatDrink:
     Takoyaki: Octopus in balls of batter, far hotter inside than you expect.
@@ -133,7 +133,7 @@
   airport: CTS
   station: wmo-6190/2JP47433
   bestMonths: [1, 2, 3, 7, 8, 12]
-  stayDays: [5, 8]
+  stayDays: [5, 10]
   about: >-
     Siberian wind crosses the Sea of Japan and drops dry snow here on most
     midwinter days. Four linked resorts share one mountain, English is widely
@@ -158,7 +158,7 @@
 
 - id: okinawa
   name: Okinawa
-  otherNames: [Naha]
+  otherNames: [Naha, Ryukyu]
   region: asia
   breakTypes: [beach, culture]
   lat: 26.33
@@ -241,7 +241,7 @@
     Shirakawa-go: Farmhouses with thatch pitched steeply enough to shed metres of snow.
     Takayama Jinya: The last surviving provincial office of the shoguns, with its rice store and courtroom.
     Hida Folk Village: Old houses moved to one hillside, where hearth fires still smoke the rafters.
-    Kamikōchi: A car-free valley of level river paths, closed from mid-November to mid-April.
+    Kamikōchi: A car-free valley of level river paths, left to the snow all winter.
   eatDrink:
     Hida beef: Heavily marbled, and sold on the street as seared sushi on a cracker.
     Hoba miso: Miso and leek grilled on a magnolia leaf, to go with breakfast rice.

@@ -58,6 +58,10 @@
     Watamu village: Small hotels near the coves, within a walk of the shops and tuk-tuks.
     Turtle Bay: Resorts and rented houses along the long beach that ends at the creek.
   next: [diani-beach, nairobi, zanzibar]
+  listedAs:
+    Arabuko Sokoke Forest: Arabuko Sokoke National Park
+  unlisted:
+    Mida Creek: The tidal inlet between the listed marine park and the listed forest.
 
 - id: diani-beach
   name: Diani Beach
@@ -70,7 +74,7 @@
   airport: MBA
   station: dwd-climat-short/63820
   bestMonths: [1, 2, 3, 7, 8, 9, 12]
-  stayDays: [5, 8]
+  stayDays: [7, 14]
   sightsWithinKm: 70
   about: >-
     A long run of white sand behind a reef south of Mombasa, with colobus monkeys in the trees

@@ -11,9 +11,9 @@
   bestMonths: [1, 2, 11, 12]
   stayDays: [3, 5]
   about: >-
-    This easy-going town is the base for Angkor, the Khmer capital whose temples
-    spread through miles of forest. Take a three-day pass and a tuk-tuk, start
-    at dawn, and spend the early afternoon by a pool.
+    This easy-going town is the base for Angkor, the Khmer capital whose temples spread through
+    miles of forest. Allow three days, hire a tuk-tuk, start at dawn, and spend the early
+    afternoon by a pool.
   see:
     Angkor Wat: Stay on after sunrise, when the crowd leaves for breakfast, to see the carved galleries.
     Bayon: Looks like rubble from afar, until the huge stone faces appear on every tower.

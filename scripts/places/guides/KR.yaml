@@ -10,19 +10,18 @@
   bestMonths: [4, 5, 6, 9, 10]
   stayDays: [4, 6]
   about: >-
-    Granite peaks and an old wall surround five royal palaces, and the metro
-    runs to the foot of the hiking trails. Evenings move in rounds from barbecue
-    to bar to singing room. Install a Korean map app, since foreign ones guide
-    poorly here.
+    Granite peaks and an old wall surround five royal palaces, and the metro runs to the foot of
+    the hiking trails. Evenings move in rounds from barbecue to bar to singing room. July brings
+    weeks of monsoon rain.
   see:
     Gyeongbokgung: The main palace, where half the visitors come dressed in hired hanbok.
-    Changdeokgung: Its wooded rear garden has limited places and needs a separate booking.
+    Changdeokgung: Kings preferred this palace for the ponds and woods of its rear garden.
     Bukchon Hanok Village: People live in these tiled courtyard houses, so visit by day and keep quiet.
     N Seoul Tower: Ride the cable car up at dusk and follow the city wall down.
     Gwangjang Market: Sit at a bench for mung-bean pancakes ground and fried in front of you.
   eatDrink:
     Samgyeopsal: Pork belly grilled at the table and wrapped in lettuce with raw garlic.
-    Tteokbokki: Chewy rice cakes in sweet chilli sauce, the standard after-school snack.
+    Tteokbokki: Chewy rice cakes in sweet chilli sauce, which children buy after school.
     Naengmyeon: Buckwheat noodles in icy broth, cut with scissors before you start.
   stay:
     Jongno: Courtyard guesthouses and teashops within walking distance of the palaces.
@@ -78,7 +77,7 @@
     their seventies still dive for shellfish without tanks.
   see:
     Seongsan Ilchulbong: A green crater rising from the sea, half an hour's climb by stairs.
-    Hallasan: South Korea's highest mountain; the two summit trails must be reserved online.
+    Hallasan: South Korea's highest mountain takes a full day, with a crater lake at the top.
     Jeongbang Waterfall: Drops off a cliff almost straight into the ocean at Seogwipo.
     Udo: A small island of peanut fields that you can cycle round in an afternoon.
   eatDrink:

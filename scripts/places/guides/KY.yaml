@@ -9,10 +9,11 @@
   airport: GCM
   station: wmo-9120/78384
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [5, 7]
+  stayDays: [5, 10]
   about: >-
     Flat, orderly and expensive, Grand Cayman keeps its scenery under water. With no rivers to
-    cloud the sea, divers can see a long way down the reef walls. Most shops close on Sundays.
+    cloud the sea, divers can see a long way down the reef walls. George Town is best left alone
+    while cruise ships are in.
   see:
     Seven Mile Beach: Open to all along the waterline, and widest towards the north.
     Stingray City: Wild rays glide round your legs on a sandbar; pick a day without cruise ships.

@@ -9,7 +9,7 @@
   airport: UVF
   station: wmo-9120/78948
   bestMonths: [1, 2, 3, 4, 5, 12]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   about: >-
     A steep, forested island with its scenery in the south and its paler beaches in the north.
     The road between them twists for about two hours, so many people split their stay or make

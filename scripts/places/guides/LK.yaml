@@ -9,7 +9,7 @@
   airport: CMB
   station: wmo-9120/43495
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [4, 8]
+  stayDays: [5, 14]
   about: >-
     A walled Dutch town juts into the Indian Ocean, its lanes still home to
     schools, courts and a mosque. Beaches follow one another eastwards along the
@@ -54,7 +54,7 @@
   eatDrink:
     Rice and curry: Half a dozen vegetable dishes cooked in clay pots over wood.
     Pol roti: Coconut flatbread with a pounded chilli and onion relish.
-    Wood apple juice: Brown, tart and much better than it smells.
+    Wood apple juice: A tart brown pulp, scooped from its hard shell and blended with palm sugar.
   stay:
     Sigiriya village: Homestays and tree houses; don't walk after dark, because of elephants.
     Habarana: Lakeside resorts at the crossroads where safari jeeps set out.

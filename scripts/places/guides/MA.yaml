@@ -91,7 +91,7 @@
   stay:
     Kasbah: Quiet lanes and roof terraces facing the strait, at the cost of a climb.
     Corniche: Tower blocks on the town beach, close to the high-speed train station.
-  next: [fez, marrakesh]
+  next: [fez, marrakesh, seville]
   listedAs:
     American Legation: American Legation, Tangier
 
@@ -105,7 +105,7 @@
   elevation: 5
   airport: ESU
   station: wmo-9120/60220
-  bestMonths: [4, 5, 6, 9, 10]
+  bestMonths: [4, 5, 6, 7, 8, 9, 10]
   stayDays: [2, 4]
   about: >-
     A fortified fishing town, three hours from Marrakesh and often fifteen degrees cooler in
@@ -138,8 +138,8 @@
   elevation: 20
   airport: AGA
   station: wmo-9120/60250
-  bestMonths: [2, 3, 4, 5, 9, 10, 11]
-  stayDays: [5, 7]
+  bestMonths: [1, 2, 3, 4, 5, 6, 9, 10, 11, 12]
+  stayDays: [5, 10]
   about: >-
     Rebuilt from nothing after the 1960 earthquake, Agadir offers a wide bay, a long promenade
     and dependable winter sun rather than old streets. Surfers go straight on to the villages up
@@ -168,7 +168,7 @@
   lat: 31.05
   lon: -7.13
   elevation: 1290
-  airport: OZZ
+  airport: RAK
   station: wmo-9120/60265
   bestMonths: [3, 4, 5, 10, 11]
   stayDays: [2, 3]
@@ -202,7 +202,7 @@
   lat: 31.1
   lon: -4.01
   elevation: 720
-  airport: ERH
+  airport: RAK
   station: wmo-9120/60210
   stationNote: >-
     Errachidia is on the same desert side of the Atlas, about 320 m higher, so the dunes run a

@@ -9,7 +9,7 @@
   airport: TIV
   station: wmo-9120/13455
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [3, 6]
+  stayDays: [3, 7]
   about: >-
     A walled Venetian town full of cats, at the far end of a winding bay hemmed in by mountains.
     People swim from stone jetties; for real beaches, go over to Budva. The one shore road

@@ -9,10 +9,10 @@
   airport: NOS
   station: wmo-9120/67012
   bestMonths: [5, 6, 7, 8, 9, 10, 11]
-  stayDays: [6, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 50
   about: >-
-    Madagascar at its easiest: direct flights, warm calm water and plantations that smell of
+    Madagascar at its easiest: short distances, warm calm water and plantations that smell of
     ylang-ylang. The best beaches are on the smaller islands around it, so most days begin in a
     boat. Whale sharks feed offshore from about October to December.
   see:
@@ -21,7 +21,7 @@
     Nosy Komba: A roadless volcanic cone whose villagers hang embroidered cloths along the lanes.
     Mont Passot: The sunset lookout, ringed by sacred crater lakes with crocodiles in them.
   eatDrink:
-    Crab in coconut: Mangrove crab in a mild sauce, the standard island picnic.
+    Crab in coconut: Mangrove crab in a mild sauce, cooked on the beach by boat crews.
     Zebu brochettes: Small skewers of humped cattle, with pickled green mango.
     Vanilla rum: Every bar keeps its own row of steeping jars.
   stay:

@@ -26,6 +26,6 @@
   stay:
     Varoš: The old quarter, with lake views and steep approaches.
     Lagadin: A small beach settlement down the eastern shore.
-  next: [albanian-riviera, meteora, sofia]
+  next: [tirana, albanian-riviera, meteora]
   listedAs:
     Samuel's Fortress: Tsar Samuel's Fortress

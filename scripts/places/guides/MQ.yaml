@@ -9,7 +9,7 @@
   airport: FDF
   station: dwd-climat/78925
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [7, 12]
+  stayDays: [7, 14]
   about: >-
     A part of France, with euros, bakeries and rush hours, where a little French goes a long
     way. The south has the white beaches. The north has black sand, rainforest and the volcano,

@@ -9,7 +9,7 @@
   airport: MLA
   station: dwd-climat/16597
   bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Three small limestone islands hold prehistoric temples, the knights' fortifications and some
     very clear diving water. Most swimming is off rocks. English is an official language, and
@@ -18,7 +18,7 @@
     St John's Co-Cathedral: Plain outside and gilded within, with the only painting Caravaggio signed.
     Mdina: The walled former capital, almost empty after dark.
     Ħaġar Qim: A clifftop temple older than the pyramids of Giza.
-    Blue Lagoon: Comino's bright shallows are packed by late morning; check whether landing needs booking.
+    Blue Lagoon: Comino's bright shallows have little shade and fill up by late morning.
   eatDrink:
     Pastizzi: Flaky pastries of ricotta or mushy peas, sold from hatches.
     Stuffat tal-fenek: Rabbit stewed in wine, its sauce served first on spaghetti.

@@ -9,7 +9,7 @@
   airport: MRU
   station: wmo-9120/61990
   bestMonths: [5, 6, 9, 10, 11, 12]
-  stayDays: [7, 12]
+  stayDays: [7, 14]
   about: >-
     A reef rings almost the whole island, leaving calm lagoons in front and cane fields and
     sharp green peaks behind. Indian, Creole, Chinese and French cooking are reason enough to

@@ -9,7 +9,7 @@
   airport: MLE
   station: wmo-9120/43555
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 150
   about: >-
     Nearly 1,200 coral islands, few more than a couple of metres above the sea.

@@ -19,7 +19,7 @@
     National Museum of Anthropology: Go straight to the Aztec and Maya halls while your legs are fresh.
     Palacio de Bellas Artes: Rivera's murals are upstairs in a marble theatre that has sunk into the soft ground.
     Frida Kahlo Museum: Her blue house in Coyoacán sells out, often weeks in advance.
-    Templo Mayor: Electricity workers struck on the Aztecs' main temple beside the cathedral in 1978.
+    Templo Mayor: A chance find by electricity workers in 1978 led to the Aztecs' main temple being dug out.
     Teotihuacan: Huge pyramids an hour away, with no shade, so arrive early.
   eatDrink:
     Tacos al pastor: Spit-roast pork with pineapple, descended from Lebanese shawarma.
@@ -60,6 +60,9 @@
     Town centre: Guesthouses near the fort, with public jetties a few blocks downhill.
     Costera: Cabins along the shore road, most with a pier and kayaks for sunrise.
   next: [tulum, caye-caulker, merida]
+  listedAs:
+    Fuerte de San Felipe: Fortress de San Felipe Bacalar
+    Cenote Azul: Blue Cenote
 
 - id: tulum
   name: Tulum and Riviera Maya
@@ -129,7 +132,7 @@
 
 - id: los-cabos
   name: Los Cabos
-  otherNames: [Cabo, Cabo San Lucas, San José del Cabo]
+  otherNames: [Cabo, Cabo San Lucas, San José del Cabo, Baja California]
   region: northAmerica
   breakTypes: [beach, nature]
   lat: 23.06
@@ -139,7 +142,7 @@
   station: dwd-klimatafel/764050
   stationNote: La Paz is on the same desert coast; the cape has milder summer afternoons and winter nights.
   bestMonths: [1, 2, 3, 4, 5, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   sightsWithinKm: 80
   about: >-
     Cactus desert runs down to the sea at the tip of Baja California, with two towns and thirty
@@ -182,7 +185,7 @@
     Chichén Itzá: Set off at dawn to see the pyramid before coaches arrive from the coast.
     Uxmal: Quieter and more finely carved, with a pyramid that has rounded corners.
     Paseo de Montejo: The sisal barons' avenue of mansions is given to cyclists on Sunday mornings.
-    Celestún: Boats edge up to flocks of flamingos, which are largest in winter.
+    Celestún: Boats edge up to flamingos in the estuary, where numbers peak in winter.
   eatDrink:
     Cochinita pibil: Pork baked in banana leaves with achiote, traditionally a morning dish.
     Sopa de lima: Turkey broth scented with a local lime, with fried tortilla strips.
@@ -235,7 +238,7 @@
   station: dwd-climat/76855
   stationNote: Puerto Ángel is at sea level on the same stretch of Pacific coast.
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   sightsWithinKm: 70
   about: >-
     A fishing and surfing town on the Oaxaca coast, with guesthouses where other resorts have

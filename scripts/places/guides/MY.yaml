@@ -71,7 +71,7 @@
   airport: LGK
   station: wmo-9120/48570
   bestMonths: [1, 2, 3, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Buffalo still graze the paddies behind the beaches of this duty-free island
     near the Thai border. It is sleepier than Phuket and easy to drive, with
@@ -105,7 +105,7 @@
   airport: BKI
   station: wmo-9120/96471
   bestMonths: [1, 2, 3, 4, 5]
-  stayDays: [4, 8]
+  stayDays: [4, 10]
   sightsWithinKm: 90
   about: >-
     Sabah's capital is the simplest way into Borneo, with coral islands fifteen

@@ -13,8 +13,8 @@
   sightsWithinKm: 125
   about: >-
     A French-speaking town of bakeries and marinas on Kanak land, inside one of the largest
-    lagoons on earth. Taxi boats reach coral islets in minutes. There was serious unrest in
-    2024, so read current travel advice, and heed the shark notices on town beaches.
+    lagoons on earth. Taxi boats reach coral islets in minutes. Read current travel advice before
+    booking, and heed the shark notices on town beaches.
   see:
     Tjibaou Cultural Centre: Renzo Piano's ten timber shells, modelled on Kanak houses, hold Pacific art.
     Amédée Lighthouse: An iron tower shipped from Paris, on an islet with turtles in the shallows.

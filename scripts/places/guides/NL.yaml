@@ -16,12 +16,12 @@
     ahead. Red asphalt is a cycle lane, and riders will not stop for you.
   see:
     Rijksmuseum: Head first to the Gallery of Honour for the Vermeers and Rembrandts.
-    Anne Frank House: The hiding place is left unfurnished, as her father wished; tickets are online only.
+    Anne Frank House: The hiding place behind the bookcase is left unfurnished, as her father wished.
     Van Gogh Museum: Hung in order, so you watch the colour arrive when he reaches France.
     Keukenhof: Bulb gardens near Lisse that open for about eight weeks each spring.
   eatDrink:
     Hollandse nieuwe: Lightly cured herring from a street stall, with onion and pickle.
-    Bitterballen: Fried balls of beef ragout that stay scalding inside longer than you expect.
+    Bitterballen: Fried balls of beef ragout, dipped in mustard alongside a beer.
     Rijsttafel: A dozen or more small Indonesian dishes shared over rice.
   stay:
     Jordaan: Narrow canals and brown cafés, in houses with ladder-like stairs.
@@ -30,13 +30,13 @@
 
 - id: rotterdam
   name: Rotterdam
-  otherNames: [Kinderdijk]
+  otherNames: [Kinderdijk, Holland]
   region: europe
   breakTypes: [city, culture]
   lat: 51.92
   lon: 4.48
   elevation: 0
-  airport: RTM
+  airport: AMS
   station: wmo-9120/06344
   bestMonths: [4, 5, 6, 7, 8, 9]
   stayDays: [2, 3]

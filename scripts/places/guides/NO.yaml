@@ -132,7 +132,7 @@
 
 - id: geirangerfjord
   name: Geirangerfjord
-  otherNames: [Geiranger, Ålesund]
+  otherNames: [Geiranger, Ålesund, Norwegian fjords]
   region: europe
   breakTypes: [nature, mountains]
   lat: 62.1

@@ -38,7 +38,7 @@
   airport: PKR
   station: wmo-9120/44434
   bestMonths: [2, 3, 4, 10, 11, 12]
-  stayDays: [4, 12]
+  stayDays: [4, 14]
   sightsWithinKm: 50
   about: >-
     Bananas grow by the lake here, with 8,000-metre peaks only forty kilometres
@@ -52,7 +52,7 @@
     Poon Hill: The goal of a four-day lodge trek, through rhododendrons that flower in spring.
   eatDrink:
     Dal bhat: Lentils, rice and greens, with refills until you say stop.
-    Gurung bread: Fried and spread with honey, the standard breakfast on the trail.
+    Gurung bread: Fried in trekking lodges each morning and spread with honey.
     Thakali set: A sharper, more varied platter from Mustang, with buckwheat and timur pepper.
   stay:
     Lakeside: Gear hire, bakeries and massages along the eastern shore.

@@ -1,6 +1,6 @@
 - id: auckland
   name: Auckland
-  otherNames: [Tāmaki Makaurau, Waiheke]
+  otherNames: [Tāmaki Makaurau, Waiheke, North Island]
   region: oceania
   breakTypes: [city, nature, food]
   lat: -36.85
@@ -33,7 +33,7 @@
 
 - id: queenstown
   name: Queenstown
-  otherNames: [Tāhuna, Milford Sound, Wānaka]
+  otherNames: [Tāhuna, Milford Sound, Wānaka, South Island]
   region: oceania
   breakTypes: [mountains, nature]
   lat: -45.03
@@ -71,7 +71,7 @@
 
 - id: rotorua
   name: Rotorua
-  otherNames: [Hobbiton]
+  otherNames: [Hobbiton, North Island]
   region: oceania
   breakTypes: [nature, culture]
   lat: -38.14
@@ -139,7 +139,7 @@
 
 - id: lake-tekapo
   name: Lake Tekapo
-  otherNames: [Takapō, Mount Cook, Aoraki]
+  otherNames: [Takapō, Mount Cook, Aoraki, South Island]
   region: oceania
   breakTypes: [mountains, nature]
   lat: -44.0
@@ -159,7 +159,7 @@
   see:
     Church of the Good Shepherd: A stone chapel of 1935 with a plain window on the lake for an altarpiece.
     Mount John Observatory: Walk up by day, or book a night tour to use the telescopes.
-    Hooker Valley: A gentle track over swing bridges towards Aoraki; check which sections are open.
+    Hooker Valley: A gentle track heads between old moraines, with Aoraki straight ahead.
     Lake Pukaki: Bluer still, with the country's highest peak standing at its far end.
   eatDrink:
     King salmon: Farmed in the cold hydro canals and sold as sashimi by the road.
@@ -185,7 +185,7 @@
   stationNote: >-
     Kaitaia is on the same narrow, low Northland peninsula, with the same maritime weather.
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [3, 5]
+  stayDays: [3, 7]
   about: >-
     More than 140 islands lie in a sheltered, subtropical bay three or four hours north of
     Auckland. It is where New Zealanders keep their boats, and where Māori chiefs and the Crown
@@ -208,6 +208,7 @@
 
 - id: kaikoura
   name: Kaikōura
+  otherNames: [South Island]
   region: oceania
   breakTypes: [nature, food]
   lat: -42.4

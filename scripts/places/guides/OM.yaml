@@ -9,7 +9,7 @@
   airport: MCT
   station: dwd-climat/41256
   bestMonths: [1, 2, 3, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 12]
   sightsWithinKm: 120
   about: >-
     Oman's capital is a string of low white districts between bare mountains and the sea, with
@@ -40,7 +40,7 @@
   airport: SLL
   station: dwd-climat/41316
   bestMonths: [1, 2, 3, 7, 8, 11, 12]
-  stayDays: [4, 7]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
     Southern Oman has two holiday seasons. In July and August monsoon drizzle turns the hills
@@ -57,7 +57,7 @@
     Maqdeed: Strips of dried meat, a Dhofari herders' staple.
   stay:
     Al Haffa: Near the incense souk and the coconut groves.
-    Hawana: A self-contained marina resort east of town.
+    Dahariz: Flats and beach hotels along the palm-backed sand on the east side of town.
   next: [muscat, dubai]
   listedAs:
     Al Baleed: Al Baleed Archeological Park

@@ -9,14 +9,14 @@
   airport: CUZ
   station: dwd-climat/84686
   bestMonths: [4, 5, 6, 7, 8, 9, 10]
-  stayDays: [5, 8]
+  stayDays: [5, 12]
   sightsWithinKm: 90
   about: >-
     Spanish churches stand on Inca walls in the old imperial capital, 3,400 metres up. Sleeping
     first in the lower Sacred Valley eases the altitude. Reserve Machu Picchu entry and trains
     before flights, and expect it to be warmer and wetter there.
   see:
-    Machu Picchu: Tickets are for set circuits, and not all include the well-known upper view.
+    Machu Picchu: Early cloud often lifts by mid-morning, and the well-known view is from the upper terraces.
     Sacsayhuamán: Zigzag walls of stones taller than you are, fitted without a gap.
     Coricancha: The sun temple, once plated in gold, survives inside a Dominican convent.
     Ollantaytambo: People still live on its Inca street plan, below a terraced fortress.
@@ -52,7 +52,7 @@
   eatDrink:
     Ceviche: Eaten at lunch, with sweet potato and a spoon for the juice.
     Lomo saltado: Beef stir-fried with soy, tomato and chips, a legacy of Cantonese cooks.
-    Anticuchos: Marinated beef heart skewers from evening grills, more tender than you expect.
+    Anticuchos: Beef heart marinated in vinegar and chilli, skewered over evening street grills.
   stay:
     Miraflores: Clifftop parks and the largest choice of hotels.
     Barranco: Old seaside villas that now hold galleries and bars.

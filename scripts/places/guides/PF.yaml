@@ -43,12 +43,12 @@
   airport: PPT
   station: wmo-9120/91938
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [5, 8]
+  stayDays: [5, 12]
   sightsWithinKm: 70
   about: >-
     Tahiti has the capital, black sand and waterfalls; Moorea, a short ferry ride away, has the
-    jagged skyline and the lagoon. Give the first two days and the second the rest. Humpbacks
-    rest outside the reef from August to October.
+    jagged skyline and the lagoon. Two days are enough for Tahiti, so give Moorea the rest.
+    Humpbacks rest outside the reef from August to October.
   see:
     Belvedere Lookout: Shows both of Moorea's bays, above pineapple fields and old stone temples.
     Cook's Bay: A deep inlet under green spires, though Cook really anchored in the next one.

@@ -10,7 +10,7 @@
   station: wmo-9120/98618
   stationNote: Puerto Princesa is at sea level on the same narrow island; the west coast is wetter from June to September.
   bestMonths: [1, 2, 3, 4, 5, 12]
-  stayDays: [6, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 120
   about: >-
     A long, thin island with jungle down its spine and jagged grey cliffs at its
@@ -18,7 +18,7 @@
     with lunch grilled on board. The road from Puerto Princesa to El Nido takes
     five or six hours.
   see:
-    Puerto Princesa Subterranean River: Paddle boats enter a cave full of swiftlets; permits are limited each day.
+    Puerto Princesa Subterranean River: Paddle boats enter a cave full of swiftlets, unless the sea outside is rough.
     Miniloc Island: Hire a kayak to get inside its Big and Small Lagoons.
     Nacpan Beach: Four kilometres of open sand, for a day off from boats.
     Honda Bay: Sandbars and easy snorkelling, close enough to fill a day before a flight.
@@ -45,7 +45,7 @@
   station: wmo-9120/98538
   stationNote: Roxas is at sea level along the same north coast of Panay.
   bestMonths: [1, 2, 3, 4, 5]
-  stayDays: [3, 6]
+  stayDays: [3, 7]
   about: >-
     Only seven kilometres long, Boracay is built around one beach of sand so
     fine that it stays cool at noon. It is busy and sociable, and at sunset
@@ -79,7 +79,7 @@
   airport: TAG
   station: dwd-climat/98644
   bestMonths: [1, 2, 3, 4, 5]
-  stayDays: [3, 6]
+  stayDays: [3, 7]
   sightsWithinKm: 60
   about: >-
     One day inland covers Bohol's odd round hills, tiny primates and coral-stone
@@ -88,7 +88,7 @@
   see:
     Chocolate Hills: More than 1,200 grassy mounds, which only turn brown late in the dry season.
     Philippine Tarsier Sanctuary: Wardens at Corella point out the fist-sized animals dozing; speak in whispers.
-    Balicasag Island: A reef wall with turtles and swirling jacks, and a daily limit on divers.
+    Balicasag Island: Turtles graze the shallows, and jacks swirl where the reef drops away.
     Loboc River: Lunch boats cruise it with live bands, while paddleboards go further in peace.
   eatDrink:
     Kalamay: Sticky rice and coconut sweet, sealed inside a coconut shell.

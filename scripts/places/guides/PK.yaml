@@ -7,7 +7,7 @@
   elevation: 215
   airport: LHE
   station: wmo-9120/41640
-  bestMonths: [2, 3, 10, 11]
+  bestMonths: [2, 3, 10]
   stayDays: [3, 4]
   about: >-
     Pakistan's cultural capital has Mughal buildings to rival Delhi's and very
@@ -25,4 +25,4 @@
   stay:
     Gulberg: Most of the modern hotels and restaurants, half an hour from the old city.
     The Mall: A colonial avenue near the museum and Anarkali bazaar.
-  next: [samarkand, kathmandu]
+  next: [dubai, doha, samarkand]

@@ -1,6 +1,6 @@
 - id: krakow
   name: Kraków
-  otherNames: [Cracow]
+  otherNames: [Cracow, Auschwitz]
   region: europe
   breakTypes: [city, culture, food]
   lat: 50.06

@@ -8,7 +8,7 @@
   airport: SJU
   station: wmo-9120/78526
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [4, 6]
+  stayDays: [3, 7]
   sightsWithinKm: 50
   about: >-
     Puerto Rico's capital has a walled Spanish town paved in blue cobbles at one end and city

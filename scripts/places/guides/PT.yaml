@@ -1,6 +1,6 @@
 - id: lisbon
   name: Lisbon
-  otherNames: [Lisboa, Sintra]
+  otherNames: [Lisboa, Sintra, Cascais]
   region: europe
   breakTypes: [city, culture, food]
   lat: 38.72
@@ -62,7 +62,7 @@
 
 - id: algarve
   name: Algarve
-  otherNames: [Faro, Albufeira, Lagos Portugal]
+  otherNames: [Faro, Albufeira, Lagos Portugal, Tavira, Vilamoura, Portimão]
   region: europe
   breakTypes: [beach, nature]
   lat: 37.09
@@ -71,7 +71,7 @@
   airport: FAO
   station: wmo-6190/6PO08554
   bestMonths: [4, 5, 6, 7, 8, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 80
   about: >-
     Portugal's south coast has surf in the far west, ochre cliffs and most of the resorts in the
@@ -102,7 +102,7 @@
   airport: FNC
   station: dwd-climat/08522
   bestMonths: [4, 5, 6, 7, 8, 9, 10]
-  stayDays: [5, 8]
+  stayDays: [5, 12]
   sightsWithinKm: 50
   about: >-
     A steep Atlantic island for walkers, with paths that follow irrigation channels, the
@@ -116,7 +116,7 @@
   eatDrink:
     Espada com banana: Black scabbardfish from deep water, fried and served with banana.
     Bolo do caco: Flat sweet potato bread dripping with garlic butter.
-    Poncha: Cane spirit, honey and lemon, stronger than it tastes.
+    Poncha: Cane spirit, honey and lemon, whisked with a wooden stick as fishermen made it.
   stay:
     Funchal: The sunny capital, where walking tours collect you from the door.
     Ponta do Sol: A small town in a cleft, handy for the western levadas.
@@ -136,7 +136,7 @@
   airport: PDL
   station: dwd-climat/08512
   bestMonths: [5, 6, 7, 8, 9]
-  stayDays: [5, 10]
+  stayDays: [5, 12]
   sightsWithinKm: 60
   about: >-
     Nine volcanic islands in mid-Atlantic, of which São Miguel is the easiest to start with.

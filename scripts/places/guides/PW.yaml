@@ -9,7 +9,7 @@
   airport: ROR
   station: wmo-9120/91408
   bestMonths: [1, 2, 3, 4]
-  stayDays: [6, 9]
+  stayDays: [6, 12]
   sightsWithinKm: 60
   about: >-
     Hundreds of forested limestone islets sit in a lagoon that divers cross the world for.
@@ -27,4 +27,4 @@
   stay:
     Koror: One long main street with the shops and restaurants, but no beach.
     Malakal: The harbour island where most dive boats are based.
-  next: [guam, cairns]
+  next: [guam, taipei]

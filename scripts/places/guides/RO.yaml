@@ -39,7 +39,7 @@
   airport: SBZ
   station: wmo-9120/15260
   bestMonths: [2, 5, 6, 7, 8, 9, 10]
-  stayDays: [5, 8]
+  stayDays: [5, 10]
   sightsWithinKm: 130
   about: >-
     Saxon towns and fortified village churches lie inside the curve of the Carpathians, among

@@ -11,9 +11,9 @@
   bestMonths: [4, 5, 6, 9, 10]
   stayDays: [2, 4]
   about: >-
-    Serbia's capital stands where the Sava joins the Danube and has been knocked down often
-    enough to be a jumble. Come for long tavern meals, Yugoslav concrete and very late nights.
-    Indoor smoking is still common.
+    Serbia's capital stands where the Sava joins the Danube and has been knocked down often enough
+    to be a jumble. Come for long tavern meals, Yugoslav concrete and very late nights. In summer
+    the city swims at Ada Ciganlija, a river island turned lake.
   see:
     Belgrade Fortress: Half the city sits on its walls at sunset, above the two rivers.
     Church of Saint Sava: Gold mosaic lines almost the whole of its enormous interior.

@@ -9,12 +9,12 @@
   airport: SEZ
   station: dwd-climat/63980
   bestMonths: [4, 5, 6, 9, 10, 11]
-  stayDays: [7, 12]
+  stayDays: [7, 14]
   sightsWithinKm: 60
   about: >-
     Granite boulders, forest and small coves set these islands apart from flat coral atolls.
-    Ferries link Mahé, Praslin and La Digue, and self-catering makes a few nights on each
-    affordable. From May to September, seaweed washes on to beaches facing south-east.
+    Ferries link Mahé, Praslin and La Digue, so it is easy to spend a few nights on each. From May
+    to September, seaweed washes on to beaches facing south-east.
   see:
     Anse Source d'Argent: Cycle through an old plantation to La Digue's sculpted rocks and knee-deep lagoon.
     Vallée de Mai: A dim palm forest where the coco de mer grows the world's largest seed.

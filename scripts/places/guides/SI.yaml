@@ -79,7 +79,7 @@
     Zelenci: A boardwalk to the springs of the Sava, which never freeze.
     Planica: Stand below the ski-flying hill to grasp how far the jumpers go.
   eatDrink:
-    Jota: Sauerkraut and bean stew, the standard mountain hut lunch.
+    Jota: Sauerkraut and bean stew, ladled out in every mountain hut.
     Rateški krapi: Dumplings stuffed with dried pear, from the next village.
     Borovničke: Bilberry liqueur with the berries left in the glass.
   stay:

@@ -52,7 +52,7 @@
     Hrebienok: From the top of the funicular, easy paths lead to waterfalls and huts.
     Belianska Cave: Dripstone chambers with over 800 steps, a sound plan for a wet day.
   eatDrink:
-    Kapustnica: Sauerkraut soup with smoked sausage, the standard hut lunch.
+    Kapustnica: Sauerkraut soup with smoked sausage and dried mushrooms, also eaten at Christmas.
     Bryndzové pirohy: Dumplings stuffed with sheep's cheese, under soured cream and dill.
     Borovička: Juniper spirit, like a blunter gin, drunk neat.
   stay:

@@ -26,6 +26,6 @@
   stay:
     Plateau: The old centre, walkable and close to the Gorée ferry.
     Almadies: Sea air, seafood shacks and clubs at the tip of the peninsula.
-  next: [the-gambia, sal]
+  next: [the-gambia, sal, accra]
   listedAs:
     Museum of Black Civilisations: Museum of Black Civilizations

@@ -62,7 +62,7 @@
 
 - id: phuket
   name: Phuket
-  otherNames: [Patong]
+  otherNames: [Patong, Kata, Karon]
   region: asia
   breakTypes: [beach, food]
   lat: 7.89
@@ -71,7 +71,7 @@
   airport: HKT
   station: wmo-9120/48564
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
     Thailand's largest island has a dozen west-coast bays, running from raucous
@@ -96,7 +96,7 @@
 
 - id: krabi
   name: Krabi
-  otherNames: [Railay, Ao Nang, Phi Phi]
+  otherNames: [Railay, Ao Nang, Phi Phi, Koh Phi Phi]
   region: asia
   breakTypes: [beach, nature]
   lat: 8.03
@@ -106,7 +106,7 @@
   station: wmo-9120/48564
   stationNote: Phuket is at sea level just across Phang Nga Bay and shares its monsoon.
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [4, 8]
+  stayDays: [5, 12]
   sightsWithinKm: 60
   about: >-
     Orange-streaked cliffs drop straight into the sea here, cutting some beaches
@@ -115,7 +115,7 @@
   see:
     Phra Nang Beach: Swim beneath stalactites while climbers work their way up the wall next door.
     Tiger Cave Temple: Some 1,260 steep steps to a summit Buddha; start early and carry water.
-    Maya Bay: You may stand on Phi Phi's famous sand, but swimming is banned.
+    Maya Bay: Phi Phi's cliff-ringed cove is for looking at, with young reef sharks in the shallows.
     Ko Poda: A white beach facing a lone rock tower, close enough for a half-day.
   eatDrink:
     Gaeng som: Sour turmeric fish curry with no coconut milk to soften the heat.
@@ -131,7 +131,7 @@
 
 - id: koh-samui
   name: Koh Samui
-  otherNames: [Ko Samui]
+  otherNames: [Ko Samui, Chaweng]
   region: asia
   breakTypes: [beach]
   lat: 9.52
@@ -140,7 +140,7 @@
   airport: USM
   station: wmo-9120/48550
   bestMonths: [1, 2, 3, 4, 6, 7, 8]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 50
   about: >-
     A former coconut island with one ring road and a beach for most tastes. Its

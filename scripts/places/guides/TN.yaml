@@ -42,7 +42,7 @@
   airport: DJE
   station: wmo-9120/60769
   bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [5, 7]
+  stayDays: [5, 14]
   about: >-
     A flat island of olive trees, date palms and low white mosques, tied to the mainland by a
     Roman causeway. The resorts keep to the north-east shore, and the lanes behind them are easy

@@ -1,6 +1,6 @@
 - id: istanbul
   name: Istanbul
-  otherNames: [İstanbul]
+  otherNames: [İstanbul, Constantinople, Turkey]
   region: europe
   breakTypes: [city, culture, food]
   lat: 41.01
@@ -15,7 +15,7 @@
     sit close together, but give equal time to riding ferries with a glass of tea. Mosques close
     to visitors during prayers.
   see:
-    Hagia Sophia: A sixth-century church, now a mosque; visitors see its mosaics from the gallery.
+    Hagia Sophia: A sixth-century church, now a mosque, with Viking graffiti on a marble balustrade.
     Topkapı Palace: Add the harem, which has the best of the tiled rooms.
     Basilica Cistern: An underground reservoir where two columns stand on Medusa heads.
     Süleymaniye Mosque: Calmer than the Blue Mosque, with a terrace over the Golden Horn.
@@ -30,7 +30,7 @@
 
 - id: cappadocia
   name: Cappadocia
-  otherNames: [Kapadokya, Göreme]
+  otherNames: [Kapadokya, Göreme, Turkey]
   region: europe
   breakTypes: [nature, culture]
   lat: 38.64
@@ -60,7 +60,7 @@
 
 - id: antalya
   name: Antalya
-  otherNames: [Turkish Riviera, Belek, Side]
+  otherNames: [Turkish Riviera, Belek, Side, Turkey, Lara Beach]
   region: europe
   breakTypes: [beach, culture, city]
   lat: 36.88
@@ -69,7 +69,7 @@
   airport: AYT
   station: wmo-9120/17300
   bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [5, 10]
+  stayDays: [5, 14]
   sightsWithinKm: 60
   about: >-
     A large city on sea cliffs, with an Ottoman quarter round a Roman harbour and all-inclusive
@@ -91,6 +91,7 @@
 
 - id: bodrum
   name: Bodrum
+  otherNames: [Turkey]
   region: europe
   breakTypes: [beach, culture]
   lat: 37.03
@@ -99,7 +100,7 @@
   airport: BJV
   station: wmo-9120/17290
   bestMonths: [5, 6, 9, 10]
-  stayDays: [5, 7]
+  stayDays: [5, 14]
   about: >-
     Istanbul comes to this peninsula of low white houses for the summer. Each bay has its own
     crowd, and swimming is often from wooden decks. Spend at least one day on a gulet, the broad
@@ -120,7 +121,7 @@
 
 - id: fethiye
   name: Fethiye
-  otherNames: [Ölüdeniz, Dalaman, Turquoise Coast]
+  otherNames: [Ölüdeniz, Dalaman, Turquoise Coast, Turkey]
   region: europe
   breakTypes: [beach, nature]
   lat: 36.62
@@ -129,7 +130,7 @@
   airport: DLM
   station: wmo-9120/17296
   bestMonths: [5, 6, 9, 10]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   about: >-
     A harbour and market town on a coast of pine-covered mountains and Lycian tombs. Boats leave
     each morning for the islands, and paragliders drift down all day over the beach at Ölüdeniz.

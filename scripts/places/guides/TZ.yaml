@@ -1,6 +1,6 @@
 - id: zanzibar
   name: Zanzibar
-  otherNames: [Unguja, Stone Town]
+  otherNames: [Unguja, Stone Town, Nungwi, Paje]
   region: africa
   breakTypes: [beach, culture, food]
   lat: -6.16
@@ -9,7 +9,7 @@
   airport: ZNZ
   station: wmo-9120/63870
   bestMonths: [1, 2, 6, 7, 8, 9, 10]
-  stayDays: [6, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 60
   about: >-
     Spend two nights among Stone Town's carved doors and coral-rag alleys, then move to the
@@ -37,8 +37,8 @@
   otherNames: [Seronera, Ngorongoro]
   region: africa
   breakTypes: [nature]
-  lat: -2.3
-  lon: 34.7
+  lat: -2.33
+  lon: 34.83
   elevation: 1400
   airport: JRO
   station: wmo-9120/63733
@@ -71,7 +71,7 @@
 
 - id: kilimanjaro
   name: Kilimanjaro
-  otherNames: [Moshi, Mount Kilimanjaro]
+  otherNames: [Moshi, Mount Kilimanjaro, Kili]
   region: africa
   breakTypes: [mountains, nature]
   lat: -3.35

@@ -1,6 +1,6 @@
 - id: new-york
   name: New York
-  otherNames: [NYC, New York City, Manhattan]
+  otherNames: [NYC, New York City, Manhattan, Brooklyn]
   region: northAmerica
   breakTypes: [city, culture, food]
   lat: 40.75
@@ -27,7 +27,7 @@
   stay:
     Midtown: Walking distance to the theatres and on nearly every subway line, but never quiet.
     Lower East Side: Old tenement streets with late bars, next door to Chinatown.
-  next: [boston, washington-dc, montreal]
+  next: [boston, washington-dc, montreal, bermuda]
 
 - id: washington-dc
   name: Washington, DC
@@ -42,9 +42,9 @@
   bestMonths: [3, 4, 5, 9, 10]
   stayDays: [3, 4]
   about: >-
-    A low, leafy capital laid out around the National Mall, with the Smithsonian museums down
-    both sides. Distances are longer than they look on the map. The cherry trees usually flower
-    in late March or early April.
+    A low, leafy capital laid out around the National Mall, with the Smithsonian museums down both
+    sides. From the Capitol to the far end is a three-kilometre walk. The cherry trees usually
+    flower in late March or early April.
   see:
     Lincoln Memorial: Go after dark, when the statue is lit and the school parties have left.
     United States Capitol: Guided tours go beneath the painted dome; a tunnel leads to the Library of Congress.
@@ -61,6 +61,7 @@
 
 - id: boston
   name: Boston
+  otherNames: [Massachusetts, New England]
   region: northAmerica
   breakTypes: [city, culture]
   lat: 42.36
@@ -90,6 +91,7 @@
 
 - id: chicago
   name: Chicago
+  otherNames: [Illinois]
   region: northAmerica
   breakTypes: [city, food, culture]
   lat: 41.88
@@ -119,7 +121,7 @@
 
 - id: miami
   name: Miami
-  otherNames: [Miami Beach, South Beach]
+  otherNames: [Miami Beach, South Beach, Florida]
   region: northAmerica
   breakTypes: [beach, city]
   lat: 25.78
@@ -128,7 +130,7 @@
   airport: MIA
   station: wmo-9120/72202
   bestMonths: [1, 2, 3, 4, 11, 12]
-  stayDays: [3, 5]
+  stayDays: [3, 7]
   about: >-
     Miami and Miami Beach are separate cities joined by causeways, and you will hear as much
     Spanish as English in both. Winter is warm and dry. Traffic across the bay is slow, so sleep
@@ -151,7 +153,7 @@
 
 - id: orlando
   name: Orlando
-  otherNames: [Disney World, Kissimmee]
+  otherNames: [Disney World, Kissimmee, Florida, Universal Studios]
   region: northAmerica
   breakTypes: [city]
   lat: 28.45
@@ -214,7 +216,7 @@
 
 - id: new-orleans
   name: New Orleans
-  otherNames: [NOLA]
+  otherNames: [NOLA, Louisiana]
   region: northAmerica
   breakTypes: [food, culture, city]
   lat: 29.96
@@ -244,6 +246,7 @@
 
 - id: nashville
   name: Nashville
+  otherNames: [Tennessee]
   region: northAmerica
   breakTypes: [city, culture, food]
   lat: 36.16
@@ -273,6 +276,7 @@
 
 - id: charleston
   name: Charleston
+  otherNames: [South Carolina]
   region: northAmerica
   breakTypes: [culture, food]
   lat: 32.78
@@ -305,6 +309,7 @@
 
 - id: austin
   name: Austin
+  otherNames: [Texas]
   region: northAmerica
   breakTypes: [city, food]
   lat: 30.27
@@ -336,7 +341,7 @@
 
 - id: las-vegas
   name: Las Vegas
-  otherNames: [Vegas]
+  otherNames: [Vegas, Nevada]
   region: northAmerica
   breakTypes: [city, food]
   lat: 36.11
@@ -400,7 +405,7 @@
 
 - id: los-angeles
   name: Los Angeles
-  otherNames: [LA, Hollywood, Santa Monica]
+  otherNames: [LA, Hollywood, Santa Monica, California]
   region: northAmerica
   breakTypes: [city, beach, food]
   lat: 34.06
@@ -430,7 +435,7 @@
 
 - id: san-francisco
   name: San Francisco
-  otherNames: [SF, Bay Area]
+  otherNames: [SF, Bay Area, California]
   region: northAmerica
   breakTypes: [city, food, culture]
   lat: 37.79
@@ -460,7 +465,7 @@
 
 - id: san-diego
   name: San Diego
-  otherNames: [La Jolla]
+  otherNames: [La Jolla, California]
   region: northAmerica
   breakTypes: [beach, city]
   lat: 32.72
@@ -471,8 +476,8 @@
   bestMonths: [4, 5, 6, 7, 8, 9, 10]
   stayDays: [3, 5]
   about: >-
-    A navy and surfing town on the Mexican border, mild in every month and easy with children.
-    The Pacific is cooler than it looks, and most surfers wear wetsuits outside late summer.
+    A navy and surfing town on the Mexican border, mild in every month and easy with children. A
+    cold current runs offshore, and most surfers wear wetsuits outside late summer.
   see:
     Balboa Park: Museums fill the ornate Spanish-style halls left by a 1915 exposition.
     San Diego Zoo: It is built across canyons, so take the bus or cable car uphill.
@@ -489,6 +494,7 @@
 
 - id: seattle
   name: Seattle
+  otherNames: [Washington State]
   region: northAmerica
   breakTypes: [city, food, nature]
   lat: 47.61
@@ -519,7 +525,7 @@
 
 - id: yellowstone
   name: Yellowstone
-  otherNames: [Yellowstone National Park]
+  otherNames: [Yellowstone National Park, Wyoming, Montana]
   region: northAmerica
   breakTypes: [nature, mountains]
   lat: 44.46
@@ -554,7 +560,7 @@
 
 - id: jackson-hole
   name: Jackson Hole
-  otherNames: [Grand Teton, Jackson]
+  otherNames: [Grand Teton, Jackson, Wyoming]
   region: northAmerica
   breakTypes: [mountains, nature]
   lat: 43.48
@@ -577,7 +583,7 @@
   eatDrink:
     Elk steak: Mild and very lean, so have it no more than medium rare.
     Bison chilli: What skiers order at lunch, usually with cornbread.
-    Sloshies: Frozen cocktails sold from machines in local shops, and stronger than they taste.
+    Sloshies: Frozen cocktails sold from machines in local shops, usually with fresh grapefruit.
   stay:
     Jackson: Boardwalks and antler arches, with a bus to the slopes.
     Teton Village: At the foot of the lifts, and quiet after dinner.
@@ -587,7 +593,7 @@
 
 - id: denver
   name: Denver
-  otherNames: [Colorado]
+  otherNames: [Colorado, Rocky Mountains]
   region: northAmerica
   breakTypes: [city, mountains]
   lat: 39.74
@@ -604,7 +610,7 @@
     mountain walks early to beat summer lightning.
   see:
     Red Rocks Amphitheatre: A stage between two sandstone fins, open to walkers when no concert is on.
-    Rocky Mountain National Park: Trail Ridge Road climbs above the trees; summer entry may need a reservation.
+    Rocky Mountain National Park: Trail Ridge Road climbs above the trees to tundra where elk spend the summer.
     Denver Art Museum: Known for its Indigenous American collection and Daniel Libeskind's jagged wing.
     Union Station: The airport train ends at this restored hall of sofas and bars.
   eatDrink:
@@ -641,11 +647,11 @@
   eatDrink:
     Pastrami burger: A cheeseburger piled with smoked beef, made popular by Greek-owned diners.
     Fry sauce: Ketchup mixed with mayonnaise, which comes with chips unasked.
-    Utah scone: 'Nothing like a British one: deep-fried dough with honey butter.'
+    Utah scone: Deep-fried dough with honey butter, and nothing like a British one.
   stay:
     Downtown: On the airport tram line, with the most to do in the evening.
     Cottonwood Heights: A suburb at the mouth of the two main ski canyons.
-  next: [lake-powell, jackson-hole, yellowstone]
+  next: [lake-powell, jackson-hole, yellowstone, denver]
   listedAs:
     Alta Ski Area: Alta
 
@@ -690,17 +696,17 @@
   elevation: 5
   airport: HNL
   station: wmo-9120/91182
-  bestMonths: [4, 5, 6, 9, 10]
-  stayDays: [5, 8]
+  bestMonths: [4, 5, 6, 7, 8, 9, 10]
+  stayDays: [5, 10]
   sightsWithinKm: 55
   about: >-
     Hawaii's capital is a proper city with a beginner's surf break at the end of the street.
     Hire a car for a day or two to see the rest of Oahu. North Shore waves are huge in winter
     and nearly flat in summer.
   see:
-    Diamond Head: A short, hot climb through a tunnel to the crater rim; visitors must reserve.
+    Diamond Head: A short, hot climb through an army tunnel to the crater rim above Waikiki.
     USS Arizona Memorial: Spans the battleship sunk at Pearl Harbor, which still leaks drops of oil.
-    Hanauma Bay: Shallow snorkelling inside a flooded crater, with daily numbers capped.
+    Hanauma Bay: Shallow snorkelling among parrotfish inside a flooded crater; plan it before you arrive.
     Iolani Palace: Hawaii's last queen ruled from here and was later imprisoned upstairs.
   eatDrink:
     Poke: Raw tuna with soy and sesame, sold by weight even in supermarkets.
@@ -721,15 +727,15 @@
   elevation: 15
   airport: OGG
   station: wmo-9120/91190
-  bestMonths: [2, 3, 4, 5, 9, 10]
-  stayDays: [7, 10]
+  bestMonths: [2, 3, 4, 5, 6, 7, 8, 9, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 60
   about: >-
     Two volcanoes give Maui a dry side of beaches and a wet side of waterfalls. Humpback whales
-    calve offshore from about December to April. Lahaina burned in 2023, so check what is open
-    and go gently there.
+    calve offshore from about December to April. Trade winds rise after lunch, so snorkel in the
+    morning.
   see:
-    Haleakalā National Park: Sunrise at 3,000 metres needs a reservation and your warmest clothes.
+    Haleakalā National Park: Bring your warmest clothes to 3,000 metres, where sunset is quieter than sunrise.
     Wai'ānapanapa State Park: A black sand cove near the end of the slow, winding road to Hāna.
     Molokini: Morning boats take snorkellers to this half-sunken crater before the wind rises.
     Ho'okipa: Windsurfers ride offshore while green turtles haul out on the sand.
@@ -755,7 +761,7 @@
   airport: ANC
   station: wmo-9120/70273
   bestMonths: [6, 7, 8]
-  stayDays: [7, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 130
   about: >-
     Alaska's biggest town is plain in itself, but glaciers, fjords and mountain trails are all
@@ -780,7 +786,7 @@
 
 - id: acadia
   name: Acadia
-  otherNames: [Bar Harbor, Maine]
+  otherNames: [Bar Harbor, Maine, New England]
   region: northAmerica
   breakTypes: [nature]
   lat: 44.39
@@ -796,7 +802,7 @@
     Car-free carriage roads make for gentle cycling, and a shuttle bus spares you the full car
     parks. The leaves turn in early to mid-October.
   see:
-    Cadillac Mountain: In autumn and winter it gets the country's first sunrise; cars need booking in season.
+    Cadillac Mountain: In autumn and winter its bare summit catches the country's first sunrise.
     Jordan Pond: A level path circles clear water below two round hills called the Bubbles.
     Bass Harbor Head Light: Steps lead down to the rocks for the view back up at the lighthouse.
     Bubble Rock: A glacier left this boulder on a cliff edge, and everyone tries to push it off.
@@ -815,7 +821,7 @@
 
 - id: vermont
   name: Vermont
-  otherNames: [Burlington, Stowe]
+  otherNames: [Burlington, Stowe, New England]
   region: northAmerica
   breakTypes: [mountains, nature, food]
   lat: 44.48

@@ -11,7 +11,7 @@
   rainStation: wmo-6190/3UY86595
   stationNote: Temperatures are from Rocha, on the same low coast but slightly inland.
   bestMonths: [1, 2, 3, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 14]
   about: >-
     A peninsula with calm water on one side, Atlantic surf on the other and half of smart Buenos
     Aires in residence each January. Beach time runs until sunset and dinner until two. Many

@@ -74,7 +74,7 @@
   airport: DAD
   station: dwd-climat/48855
   bestMonths: [2, 3, 4, 5, 6, 7]
-  stayDays: [3, 6]
+  stayDays: [3, 7]
   about: >-
     The river silted up and left this trading port much as Chinese and Japanese
     merchants built it. Mornings are quiet, evenings are all lanterns and
@@ -96,7 +96,7 @@
 
 - id: ha-long-bay
   name: Ha Long Bay
-  otherNames: [Halong, Cat Ba, Lan Ha Bay]
+  otherNames: [Halong, Cat Ba, Lan Ha Bay, Halong Bay]
   region: asia
   breakTypes: [nature]
   lat: 20.93
@@ -139,7 +139,7 @@
   airport: PQC
   station: dwd-climat-short/48917
   bestMonths: [1, 2, 3, 4, 12]
-  stayDays: [4, 7]
+  stayDays: [4, 10]
   about: >-
     Vietnam's largest island lies off Cambodia, with a west coast that gets the
     sunset over the sea. Theme parks and mock-European resorts have taken both

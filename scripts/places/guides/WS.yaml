@@ -9,7 +9,7 @@
   airport: APW
   station: wmo-9120/91762
   bestMonths: [5, 6, 7, 8, 9, 10]
-  stayDays: [6, 10]
+  stayDays: [7, 14]
   sightsWithinKm: 100
   about: >-
     Villages own the beaches and waterfalls, so you pay a family a small fee and often sleep in

@@ -1,6 +1,6 @@
 - id: cape-town
   name: Cape Town
-  otherNames: [Kaapstad]
+  otherNames: [Kaapstad, Table Mountain]
   region: africa
   breakTypes: [city, nature, food]
   lat: -33.92
@@ -9,7 +9,7 @@
   airport: CPT
   station: wmo-9120/68816
   bestMonths: [1, 2, 3, 4, 10, 11, 12]
-  stayDays: [5, 8]
+  stayDays: [5, 12]
   sightsWithinKm: 60
   about: >-
     A city wrapped round a mountain, with cold Atlantic beaches on one side and vineyards on the
@@ -17,7 +17,7 @@
     after dark, even for short distances.
   see:
     Table Mountain: The cable car stops in high wind; Platteklip Gorge is the direct way on foot.
-    Robben Island: Tours of Mandela's prison are often led by former inmates, and ferries sell out.
+    Robben Island: Mandela spent eighteen years in this prison; a heavy swell cancels the ferry.
     Boulders Beach: African penguins nest beside the boardwalk and share the swimming cove.
     Kirstenbosch: Proteas and a treetop walkway on the mountain's wetter side, with summer concerts.
     Cape of Good Hope: Drive down by Chapman's Peak and keep food hidden from the baboons.
@@ -32,7 +32,7 @@
 
 - id: cape-winelands
   name: Cape Winelands
-  otherNames: [Stellenbosch, Franschhoek]
+  otherNames: [Stellenbosch, Franschhoek, Paarl]
   region: africa
   breakTypes: [food, nature, culture]
   lat: -33.93
@@ -77,7 +77,7 @@
   stationNote: >-
     George is on the same coastal strip, seaward of the Outeniqua Mountains.
   bestMonths: [1, 2, 3, 4, 10, 11, 12]
-  stayDays: [5, 8]
+  stayDays: [5, 10]
   sightsWithinKm: 110
   about: >-
     An easy self-drive along a coast of lagoons, old forest and long beaches. Towns are under an
@@ -130,7 +130,7 @@
     Rusks: Dunked in flask coffee while you wait for the gate to open.
     Biltong: Air-dried beef or kudu that survives a hot day in the glovebox.
   stay:
-    Southern rest camps: Thatched rondavels with outdoor kitchens, booked up to eleven months ahead.
+    Southern rest camps: Thatched rondavels with outdoor kitchens, which fill first for the school holidays.
     Sabi Sand: Private lodges next door, whose guides may leave the track to follow cats.
   next: [johannesburg, vilankulo, cape-town]
   unlisted:
@@ -180,9 +180,9 @@
   bestMonths: [4, 5, 6, 7, 8, 9]
   stayDays: [3, 5]
   about: >-
-    South Africa's warm-water city, Zulu and Indian in about equal flavour, where people surf
-    before work in midwinter. Summer is sticky and wet. Check the water quality notices after
-    heavy rain, and use cabs away from the beachfront.
+    South Africa's warm-water city, with Zulu and Indian roots, where people surf before work in
+    midwinter. Summer is sticky and wet. Check the water quality notices after heavy rain, and use
+    cabs away from the beachfront.
   see:
     Golden Mile: Hire a bicycle early and ride the promenade past the surfers' piers.
     uShaka Marine World: An aquarium built into mock shipwrecks, with water slides next door.

@@ -1,5 +1,6 @@
 import { distanceKm } from '../../lib/places/distance';
 import { BREAK_TYPES, REGIONS } from '../../lib/places/place';
+import { STAY_DAYS, STAY_LENGTHS } from '../../lib/places/placeFilters';
 import { placeById, placeSummaries } from '.';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -28,6 +29,14 @@ describe('the choice of places', () => {
 
   it.each(REGIONS)('has at least 8 places in %s', region => {
     expect(places.filter(place => place.region === region).length).toBeGreaterThanOrEqual(8);
+  });
+
+  it.each(STAY_LENGTHS)('has at least 3 places for %s days in every region', length => {
+    const { min, max } = STAY_DAYS[length];
+    const suited = places.filter(place => place.stayDaysMin <= max && min <= place.stayDaysMax);
+    const countIn = region => suited.filter(place => place.region === region).length;
+
+    expect(REGIONS.filter(region => countIn(region) < 3)).toEqual([]);
   });
 
   it.each(BREAK_TYPES)('has at least 30 places for a %s break', type => {

@@ -1,5 +1,5 @@
-import { combineSlices, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type Storage } from 'redux-persist';
+import { combineSlices, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, type PersistState, type Storage } from 'redux-persist';
 import { FORMAT_VERSION } from '../lib/records/records';
 import { LOOKUPS_KEY, readLookups, readRecords, RECORDS_KEY } from './persistence/storedState';
 import { companyHolidaysSlice } from './slices/companyHolidays';
@@ -13,7 +13,7 @@ import { runtimeSlice } from './slices/runtime';
 import { setupSlice } from './slices/setup';
 import { tripsSlice } from './slices/trips';
 
-export const storedReducer = combineSlices(
+const storedSlices = combineSlices(
   setupSlice,
   profileSlice,
   tripsSlice,
@@ -23,8 +23,15 @@ export const storedReducer = combineSlices(
   entitlementSlice,
 );
 
+type Stored = ReturnType<typeof storedSlices> & { _persist?: PersistState };
+
+/** What an action would make of the stored state. It changes and writes nothing. */
+export function storedReducer({ _persist, ...stored }: Stored, action: UnknownAction): Stored {
+  return storedSlices(stored, action);
+}
+
 export interface RootState {
-  stored: ReturnType<typeof storedReducer>;
+  stored: Stored;
   lookups: ReturnType<typeof lookupsSlice.reducer>;
   planner: ReturnType<typeof plannerSlice.reducer>;
   runtime: ReturnType<typeof runtimeSlice.reducer>;
@@ -34,7 +41,7 @@ export function createRootReducer(storage: Storage): Reducer<RootState> {
   // With any timeout, a slow read is given up and then overwritten.
   const config = { storage, version: FORMAT_VERSION, timeout: 0, keyPrefix: '' };
   return combineSlices(plannerSlice, runtimeSlice, {
-    stored: persistReducer({ ...config, key: RECORDS_KEY, migrate: readRecords }, storedReducer),
+    stored: persistReducer({ ...config, key: RECORDS_KEY, migrate: readRecords }, storedSlices),
     lookups: persistReducer(
       { ...config, key: LOOKUPS_KEY, migrate: readLookups },
       lookupsSlice.reducer,

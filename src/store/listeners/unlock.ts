@@ -23,9 +23,14 @@ export function keepUnlockInStep(startListening: StartListening, billing: Billin
     predicate: (action, state, previous) =>
       selectEntitlement(state).isCustomer &&
       (appResumed.match(action) || hasJustOpened(action, state, previous)),
-    effect: async (_, { dispatch }) => {
+    effect: async (_, { dispatch, getState }) => {
+      const wasUnlocked = selectEntitlement(getState()).widgetsUnlocked;
       try {
-        dispatch(unlockChanged(await billing.isUnlocked()));
+        const isUnlocked = await billing.isUnlocked();
+        // Closing the payment sheet resumes the app, so a purchase can overtake this answer.
+        if (selectEntitlement(getState()).widgetsUnlocked === wasUnlocked) {
+          dispatch(unlockChanged(isUnlocked));
+        }
       } catch {
         // An unreachable store leaves the last known state.
       }

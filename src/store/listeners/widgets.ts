@@ -1,7 +1,8 @@
 import type { Widgets } from '../../services/widgets';
 import type { RootState } from '../rootReducer';
-import { selectIsOpen, selectSetupComplete } from '../selectors/app';
+import { selectEntitlement, selectIsOpen, selectSetupComplete } from '../selectors/app';
 import { selectLedger, selectToday } from '../selectors/leave';
+import { selectLookedUpPlaces } from '../selectors/places';
 import { selectWidgetTimeline } from '../selectors/summary';
 import { appLeft, appResumed, noticeShown } from '../slices/runtime';
 import type { StartListening } from '../types';
@@ -10,8 +11,13 @@ import type { StartListening } from '../types';
 const QUIET_MS = 400;
 
 function widgetInputs(state: RootState): unknown[] {
-  const ledger = selectSetupComplete(state) && selectLedger(state);
-  return [selectIsOpen(state), ledger, selectToday(state), state.stored.entitlement, state.lookups];
+  return [
+    selectIsOpen(state),
+    selectSetupComplete(state) && selectLedger(state),
+    selectToday(state),
+    selectEntitlement(state).widgetsUnlocked,
+    selectLookedUpPlaces(state),
+  ];
 }
 
 function haveInputsChanged(state: RootState, previous: RootState): boolean {

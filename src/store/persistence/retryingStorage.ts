@@ -7,7 +7,7 @@ export interface RetryingStorage extends Storage {
 
 /**
  * redux-persist forgets a failed write and still resolves `flush`. This keeps each value until it
- * is stored, writes one at a time, and reports how each round went.
+ * is stored, writes one round at a time, and reports how each went.
  */
 export function retryingStorage(
   storage: Storage,
@@ -16,20 +16,22 @@ export function retryingStorage(
   const unwritten = new Map<string, string>();
   let lastRound = Promise.resolve(true);
 
-  async function writeAll(): Promise<void> {
-    for (const [key, value] of [...unwritten]) {
-      await storage.setItem(key, value);
-      if (unwritten.get(key) === value) {
-        unwritten.delete(key);
-      }
+  async function write(key: string, value: string): Promise<void> {
+    await storage.setItem(key, value);
+    if (unwritten.get(key) === value) {
+      unwritten.delete(key);
     }
   }
 
-  async function settle(): Promise<boolean> {
-    lastRound = lastRound.then(writeAll).then(
-      () => true,
-      () => false,
+  async function writeAll(): Promise<boolean> {
+    const writes = await Promise.allSettled(
+      [...unwritten].map(([key, value]) => write(key, value)),
     );
+    return writes.every(({ status }) => status === 'fulfilled');
+  }
+
+  async function settle(): Promise<boolean> {
+    lastRound = lastRound.then(writeAll);
     const succeeded = await lastRound;
     onSettled(succeeded);
     return succeeded;

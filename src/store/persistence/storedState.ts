@@ -13,7 +13,7 @@ export class NewerVersionError extends Error {}
 
 const stampSchema = z.object({ _persist: z.object({ version: z.int(), rehydrated: z.boolean() }) });
 
-const storedSchema = recordsSchema
+export const storedSchema = recordsSchema
   .extend({
     profile: profileSchema.nullable(),
     setup: setupProgressSchema.nullable(),

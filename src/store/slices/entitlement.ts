@@ -21,7 +21,7 @@ export const entitlementSlice = createSlice({
       entitlement.isCustomer ||= payload;
     },
     customerChanged(entitlement, { payload }: PayloadAction<boolean>) {
-      entitlement.isCustomer = payload;
+      entitlement.isCustomer = payload || entitlement.widgetsUnlocked;
     },
   },
 });

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../lib/dates/dates';
 import { changedOnward, changedUntilNext } from '../../lib/dates/history';
 import { holds } from '../../lib/dates/spans';
 import { withSwitch } from '../../lib/leave/holidaySwitches';
-import { leaveYearOf } from '../../lib/leave/leaveYear';
+import { type LeaveYear, leaveYearOf } from '../../lib/leave/leaveYear';
 import type {
   Adjustment,
   Allowance,
@@ -52,6 +52,11 @@ export const profileSlice = createSlice({
       const otherYears = profile.carryOvers.filter(({ date }) => !holds(year, date));
       return { carryOvers: [...otherYears, carryOver] };
     }),
+    carryOverKept: edit(({ carryOvers }, kept: { year: LeaveYear; remainder: number }) => ({
+      carryOvers: carryOvers.map(entry =>
+        holds(kept.year, entry.date) ? { ...entry, confirmedAgainst: kept.remainder } : entry,
+      ),
+    })),
     carryOverAnswered: edit((_, today: IsoDate) => ({ carryOverAnsweredOn: today })),
     adjustmentSaved: edit(({ adjustments }, adjustment: Adjustment) => ({
       adjustments: upsert(adjustments, adjustment),
@@ -79,6 +84,7 @@ export const {
   workingWeekChangeUndone,
   allowanceChanged,
   carryOverEntered,
+  carryOverKept,
   carryOverAnswered,
   adjustmentSaved,
   adjustmentDeleted,

@@ -1,7 +1,6 @@
-import { homeCityByAirport } from '../../data/cities';
 import { holidayCountry } from '../../data/holidays';
 import { type Backup, type BackupReading, readBackup, writeBackup } from '../../lib/records/backup';
-import type { Profile, Workplace } from '../../lib/records/profile';
+import type { Workplace } from '../../lib/records/profile';
 import { selectProfile, selectToday } from '../selectors/leave';
 import { selectLookedUpPlaces } from '../selectors/places';
 import { backupRestored } from '../slices/backupRestored';
@@ -25,18 +24,18 @@ function isKnownWorkplace({ countryCode, regionCode }: Workplace): boolean {
   return regions !== undefined && (!regionCode || regions.some(({ code }) => code === regionCode));
 }
 
-function namesKnownPlaces({ workplaces, homeAirport }: Profile): boolean {
-  return workplaces.every(isKnownWorkplace) && homeCityByAirport(homeAirport) !== undefined;
-}
-
 /** Lets the user pick a file, and reads it without changing anything. */
 export function pickBackup(): AppThunk<Promise<BackupReading | undefined>> {
   return async (_dispatch, _getState, { services }) => {
     try {
       const file = await services.files.pick();
       const reading = file && (await readBackup(file));
-      if (reading && 'backup' in reading && !namesKnownPlaces(reading.backup.profile)) {
-        return { refusal: 'That backup names a country, region or airport that Longaway lacks.' };
+      if (
+        reading &&
+        'backup' in reading &&
+        !reading.backup.profile.workplaces.every(isKnownWorkplace)
+      ) {
+        return { refusal: 'That backup names a country or region that Longaway lacks.' };
       }
       return reading;
     } catch {

@@ -1,4 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
 import {
   type CarryOverQuestion,
   type CarryOverTerms,
@@ -7,7 +6,12 @@ import {
 } from '../../lib/leave/carryOver';
 import { type LeaveYear, yearBefore } from '../../lib/leave/leaveYear';
 import { selectLeaveYear, selectLedger, selectToday } from '../selectors/leave';
-import { adjustmentSaved, carryOverAnswered, carryOverEntered } from '../slices/profile';
+import {
+  adjustmentSaved,
+  carryOverAnswered,
+  carryOverEntered,
+  carryOverKept,
+} from '../slices/profile';
 import type { AppThunk } from '../types';
 import { commit } from './commit';
 
@@ -31,19 +35,18 @@ export function acceptCarryOverOffer({ kind, year, remainder }: CarryOverQuestio
     }
     const today = selectToday(getState());
     const note = `Overdrawn in ${yearBefore(year).name}`;
-    const deduction = adjustmentSaved({ id: nanoid(), date: today, days: remainder, note });
+    // One id for the year, so that a double tap deducts once.
+    const id = `overdrawn-${year.startDate}`;
+    const deduction = adjustmentSaved({ id, date: today, days: remainder, note });
     dispatch(commit([deduction, carryOverAnswered(today)]));
   };
 }
 
 /** Leaves the figures as they are, and stops Home asking. */
-export function declineCarryOverOffer({ kind, year }: CarryOverQuestion): AppThunk {
+export function declineCarryOverOffer({ kind, year, remainder }: CarryOverQuestion): AppThunk {
   return (dispatch, getState) => {
-    if (kind !== 'lower') {
-      dispatch(commit([carryOverAnswered(selectToday(getState()))]));
-      return;
-    }
-    const { carryOvers, carriedOver } = selectLedger(getState()).accountFor(year);
-    dispatch(enterCarryOver(year, { ...carryOvers[0], carryOverDays: carriedOver }));
+    const today = selectToday(getState());
+    const answer = kind === 'lower' ? carryOverKept({ year, remainder }) : carryOverAnswered(today);
+    dispatch(commit([answer]));
   };
 }

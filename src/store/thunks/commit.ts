@@ -1,15 +1,29 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { storedSchema } from '../persistence/storedState';
+import { type RootState, storedReducer } from '../rootReducer';
+import { selectIsOpen } from '../selectors/app';
 import { noticeShown } from '../slices/runtime';
 import type { AppThunk } from '../types';
+
+export const UNSTORABLE_ADVICE = 'Check your phone’s date and what you entered';
+
+/** Whether the next launch could read the result. One bad value would shut it out of all the rest. */
+export function isStorable({ stored }: RootState, actions: UnknownAction[]): boolean {
+  return storedSchema.safeParse(actions.reduce(storedReducer, stored)).success;
+}
 
 /**
  * Applies a change at once and writes it to the phone. The notice shows only once it is written; a
  * failed write raises the app's warning instead. Resolves whether it was written.
  */
 export function commit(actions: UnknownAction[], notice?: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, _, { persistence }) => {
+  return async (dispatch, getState, { persistence }) => {
+    if (!isStorable(getState(), actions)) {
+      dispatch(noticeShown(`Not saved. ${UNSTORABLE_ADVICE}`));
+      return false;
+    }
     actions.forEach(action => dispatch(action));
-    const isWritten = await persistence.flush();
+    const isWritten = selectIsOpen(getState()) && (await persistence.flush());
     if (isWritten && notice) {
       dispatch(noticeShown(notice));
     }

@@ -16,7 +16,7 @@ export function purchase(productId: ProductId): AppThunk<Promise<PurchaseOutcome
       await dispatch(commit([unlockChanged(true)]));
     }
     if (outcome === 'cancelled' || outcome === 'refused') {
-      dispatch(customerChanged(wasCustomer));
+      await dispatch(commit([customerChanged(wasCustomer)]));
     }
     return outcome;
   };

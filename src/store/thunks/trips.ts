@@ -8,7 +8,7 @@ import { selectQuoteContext, selectTripById } from '../selectors/leave';
 import { alreadyUsedChanged } from '../slices/profile';
 import { tripSaved } from '../slices/trips';
 import type { AppThunk } from '../types';
-import { commit } from './commit';
+import { commit, isStorable, UNSTORABLE_ADVICE } from './commit';
 
 interface SaveOptions {
   /** The trip to replace. Without it, the trip is new. */
@@ -44,6 +44,9 @@ export function saveTrip(plan: TripPlan, options: SaveOptions = {}): AppThunk<Sa
       createdAt: saved?.createdAt ?? services.clock.now().toISOString(),
     });
     const actions = daysAlreadyCounted > 0 ? [alreadyUsedChanged(alreadyUsedDays), save] : [save];
+    if (!isStorable(getState(), actions)) {
+      return { refusal: { about: 'dates', message: UNSTORABLE_ADVICE } };
+    }
     dispatch(commit(actions, notice));
     return { tripId };
   };

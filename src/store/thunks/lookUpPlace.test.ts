@@ -1,0 +1,90 @@
+import { fixture, restart, restore, start } from '../../../test/store/driver';
+import { range } from '../../lib/collections';
+import { selectLookedUpPlaces } from '../selectors/places';
+import { placeForgotten, placeFound } from '../slices/lookups';
+import { commit } from './commit';
+import { lookUpPlace } from './lookUpPlace';
+
+const FOUND = { placeId: 'lookup-atlantis' };
+
+const placeIdsIn = store => selectLookedUpPlaces(store.getState()).map(({ id }) => id);
+
+async function startWithPlaces(count) {
+  const app = await start();
+  const { place } = await app.phone.placeLookup.find('Atlantis');
+  const finds = range(1, count).map(number => placeFound({ ...place, id: `lookup-${number}` }));
+  await app.store.dispatch(commit(finds));
+  return app;
+}
+
+it('keeps a found place after a restart', async () => {
+  const { phone, store } = await start();
+
+  expect(await store.dispatch(lookUpPlace('Atlantis'))).toEqual(FOUND);
+  expect(placeIdsIn(await restart(phone))).toEqual(['lookup-atlantis']);
+});
+
+it('sends the tidied name and nothing else', async () => {
+  const { phone, store } = await start();
+  const find = jest.spyOn(phone.placeLookup, 'find');
+
+  await store.dispatch(lookUpPlace('  El   Dorado '));
+
+  expect(find.mock.calls).toEqual([['El Dorado']]);
+});
+
+it.each([
+  ['an unknown name', 'El Dorado', "Couldn't find that place"],
+  ['a name of 81 characters', 'a'.repeat(81), 'Use 80 characters or fewer'],
+])('explains %s', async (_, name, problem) => {
+  const { store } = await start();
+
+  expect(await store.dispatch(lookUpPlace(name))).toEqual({ problem });
+});
+
+it('asks for a connection when offline', async () => {
+  const { phone, store } = await start();
+  phone.isOnline = false;
+
+  const { problem } = await store.dispatch(lookUpPlace('Atlantis'));
+
+  expect(problem).toBe('Lookup needs a connection');
+});
+
+describe('the limit of 40 places', () => {
+  it('refuses the 41st and drops none', async () => {
+    const { phone, store } = await startWithPlaces(40);
+    const before = placeIdsIn(store);
+
+    const { problem } = await store.dispatch(lookUpPlace('Atlantis'));
+
+    expect(problem).toContain('keeps 40 looked-up places');
+    expect(placeIdsIn(await restart(phone))).toEqual(before);
+  });
+
+  it('lets one of the 40 be looked up again', async () => {
+    const { store } = await startWithPlaces(39);
+    await store.dispatch(lookUpPlace('Atlantis'));
+
+    expect(await store.dispatch(lookUpPlace('Atlantis'))).toEqual(FOUND);
+    expect(placeIdsIn(store)).toHaveLength(40);
+  });
+
+  it('has room again once a place is removed', async () => {
+    const { store } = await startWithPlaces(40);
+
+    await store.dispatch(commit([placeForgotten('lookup-7')]));
+
+    expect(await store.dispatch(lookUpPlace('Atlantis'))).toEqual(FOUND);
+  });
+
+  it('drops the oldest place to make room for a restored one', async () => {
+    const app = await startWithPlaces(40);
+
+    await restore(app, fixture('backup-v1.json'));
+
+    const placeIds = placeIdsIn(await restart(app.phone));
+    expect(placeIds).toHaveLength(40);
+    expect([placeIds.at(0), placeIds.at(-1)]).toEqual(['lookup-2', 'lookup-atlantis']);
+  });
+});

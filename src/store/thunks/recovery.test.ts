@@ -1,0 +1,138 @@
+import { aTrip, aUser } from '../../../dev/builders';
+import {
+  backUp,
+  noticeIn,
+  restart,
+  restore,
+  settle,
+  start,
+  tripNamesIn,
+} from '../../../test/store/driver';
+import { LOOKUPS_KEY, RECORDS_KEY } from '../persistence/storedState';
+import { selectIsOpen, selectSetupComplete } from '../selectors/app';
+import { selectLookedUpPlaces } from '../selectors/places';
+import { setupCompleted } from '../slices/setup';
+import { commit } from './commit';
+import { lookUpPlace } from './lookUpPlace';
+import { eraseUnreadableData, saveUnreadableData } from './recovery';
+
+const DAMAGED = '{"trips":"[{\\"name\\":\\"Ro';
+
+async function startWithRomeAndAtlantis() {
+  const app = await start(aUser({ trips: [aTrip('2027-02-01', '2027-02-05', { name: 'Rome' })] }));
+  await app.store.dispatch(lookUpPlace('Atlantis'));
+  return app;
+}
+
+async function openWithDamaged(key) {
+  const app = await startWithRomeAndAtlantis();
+  const backup = await backUp(app);
+  app.phone.storage.values.set(key, DAMAGED);
+  return { phone: app.phone, store: await restart(app.phone), backup };
+}
+
+describe('reading again', () => {
+  it('finds everything once the phone lets it read', async () => {
+    const { phone } = await startWithRomeAndAtlantis();
+    phone.storage.failsReads = true;
+    await restart(phone);
+    await settle();
+
+    phone.storage.failsReads = false;
+    const store = await restart(phone);
+
+    expect(tripNamesIn(store)).toEqual(['Rome']);
+    expect(selectLookedUpPlaces(store.getState())).toMatchObject([{ name: 'Atlantis' }]);
+  });
+});
+
+describe('saving the unreadable data', () => {
+  it('offers the stored text exactly as it is', async () => {
+    const { phone, store } = await openWithDamaged(RECORDS_KEY);
+
+    await store.dispatch(saveUnreadableData());
+
+    expect(phone.savedFile.name).toBe('longaway-unreadable.json');
+    expect(JSON.parse(phone.savedFile.text)).toEqual({ [RECORDS_KEY]: DAMAGED });
+  });
+
+  it('says so when the phone will not give up the text', async () => {
+    const { phone, store } = await openWithDamaged(RECORDS_KEY);
+    phone.storage.failsReads = true;
+
+    await store.dispatch(saveUnreadableData());
+
+    expect(noticeIn(store)).toBe('Couldn’t save the data');
+  });
+});
+
+describe('erasing', () => {
+  it('keeps the trips when only the looked-up places are unreadable', async () => {
+    const { phone, store } = await openWithDamaged(LOOKUPS_KEY);
+
+    await store.dispatch(eraseUnreadableData());
+    const reopened = await restart(phone);
+
+    expect(selectIsOpen(reopened.getState())).toBe(true);
+    expect(tripNamesIn(reopened)).toEqual(['Rome']);
+  });
+
+  it('keeps the looked-up places when only the records are unreadable', async () => {
+    const { phone, store } = await openWithDamaged(RECORDS_KEY);
+
+    await store.dispatch(eraseUnreadableData());
+    const state = (await restart(phone)).getState();
+
+    expect(selectSetupComplete(state)).toBe(false);
+    expect(selectLookedUpPlaces(state)).toMatchObject([{ name: 'Atlantis' }]);
+  });
+
+  it('lets the app write again', async () => {
+    const { phone, store } = await openWithDamaged(RECORDS_KEY);
+
+    await store.dispatch(eraseUnreadableData());
+    await store.dispatch(commit([setupCompleted(aUser().profile)]));
+
+    expect(selectSetupComplete((await restart(phone)).getState())).toBe(true);
+  });
+
+  it('keeps the app closed when it fails', async () => {
+    const { phone, store } = await openWithDamaged(RECORDS_KEY);
+    jest.spyOn(phone.storage, 'removeItem').mockRejectedValue(new Error('Locked'));
+
+    await store.dispatch(eraseUnreadableData());
+
+    expect(noticeIn(store)).toBe('Couldn’t erase the data');
+    expect(selectIsOpen(store.getState())).toBe(false);
+  });
+});
+
+describe('restoring over unreadable data', () => {
+  it.each([RECORDS_KEY, LOOKUPS_KEY])('replaces %s for good', async key => {
+    const app = await openWithDamaged(key);
+
+    await restore(app, app.backup);
+    const reopened = await restart(app.phone);
+
+    expect(tripNamesIn(reopened)).toEqual(['Rome']);
+    expect(selectLookedUpPlaces(reopened.getState())).toMatchObject([{ name: 'Atlantis' }]);
+  });
+
+  it('replaces unreadable places even when the backup has none', async () => {
+    const backup = await backUp(await start());
+    const app = await openWithDamaged(LOOKUPS_KEY);
+
+    await restore(app, backup);
+
+    expect(selectIsOpen((await restart(app.phone)).getState())).toBe(true);
+  });
+
+  it('leaves it untouched when the file is refused', async () => {
+    const app = await openWithDamaged(RECORDS_KEY);
+
+    await restore(app, app.backup.slice(0, 500));
+    await settle();
+
+    expect(app.phone.storage.values.get(RECORDS_KEY)).toBe(DAMAGED);
+  });
+});

@@ -1,0 +1,87 @@
+import { encloses } from '../../src/lib/dates/spans';
+import { sumDays } from '../../src/lib/leave/amounts';
+import { remainingWords } from '../../src/lib/leave/balance';
+import { statementOf } from '../../src/lib/leave/statement';
+import { tripCost } from '../../src/lib/leave/tripCost';
+import { selectIsOpen } from '../../src/store/selectors/app';
+import { selectCalendar, selectQuoteContext, selectTrips } from '../../src/store/selectors/leave';
+import { selectSummary } from '../../src/store/selectors/summary';
+import { SEED } from '../arbitraries';
+import { randomRun } from './randomRun';
+
+const noticeOf = state => state.runtime.notice?.text;
+const isWarning = state => state.runtime.hasUnwrittenChanges;
+
+function statementIn(state) {
+  const { ledger, today, words } = selectQuoteContext(state);
+  return statementOf(ledger.accountOn(today), today, words);
+}
+
+describe('over 400 random edits, date changes, restores, restarts and failed writes', () => {
+  let moments;
+
+  beforeAll(async () => {
+    jest.useFakeTimers();
+    moments = await randomRun(SEED, 400);
+  });
+
+  it('the run saves trips, and restarts with changes unwritten', () => {
+    const saves = moments.filter(({ state }) => noticeOf(state) === 'Trip saved');
+    const badRestarts = moments.filter(
+      ({ state }, index) => isWarning(state) && moments[index + 1]?.step === 'restart',
+    );
+
+    expect(saves.length).toBeGreaterThan(30);
+    expect(badRestarts.length).toBeGreaterThan(5);
+  });
+
+  it('the app always opens again', () => {
+    expect(moments.filter(({ state }) => !selectIsOpen(state))).toEqual([]);
+  });
+
+  it('no sound edit is turned away as unstorable', () => {
+    expect(moments.filter(({ state }) => noticeOf(state)?.startsWith('Not saved'))).toEqual([]);
+  });
+
+  it('each restart finds the trips as they were last reported saved', () => {
+    let reported = [];
+    const [found, expected] = [[], []];
+    for (const { step, state } of moments) {
+      if (step === 'restart') {
+        found.push(selectTrips(state));
+        expected.push(reported);
+      } else if (noticeOf(state) === 'Trip saved' || !isWarning(state)) {
+        reported = selectTrips(state);
+      }
+    }
+
+    expect(found).toEqual(expected);
+  });
+
+  it('the widget shows what Home and Trips show', () => {
+    for (const { state, widget } of moments) {
+      expect(widget).toEqual(selectSummary(state));
+    }
+  });
+
+  it('the statement’s lines add up to the figure in the ring', () => {
+    for (const { state } of moments) {
+      const { figure, caption } = selectSummary(state).balance;
+      const total = sumDays(statementIn(state).lines, ({ days }) => days);
+
+      expect(remainingWords(total)).toBe(`${figure} ${caption}`);
+    }
+  });
+
+  it('the statement charges each trip what Trips says it costs', () => {
+    for (const { state } of moments) {
+      const { lines, balance } = statementIn(state);
+      const trips = selectTrips(state).filter(trip => encloses(balance.year, trip));
+      const chargeFor = trip => sumDays(lines, ({ id, days }) => (id === trip.id ? -days : 0));
+
+      expect(trips.map(chargeFor)).toEqual(
+        trips.map(trip => tripCost(trip, selectCalendar(state))),
+      );
+    }
+  });
+});

@@ -1,0 +1,78 @@
+const reactNative = require('@react-native/eslint-config/flat');
+
+/** Within src/, a folder imports only from its own line and those below it. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['features'],
+  ['hooks', 'context'],
+  ['store'],
+  ['services'],
+  ['components'],
+  ['animations', 'theme'],
+  ['data'],
+  ['lib'],
+];
+
+const STAND_INS = { regex: '(^|/)(dev|test|bench)/', message: 'The app never imports stand-ins.' };
+const PHONE_SERVICES = { regex: 'services/phone', message: 'Only index.js hands these in.' };
+const NET_INFO = {
+  regex: 'netinfo',
+  message: 'Unconfigured, it polls Google. See placeLookup.ts.',
+};
+const REACT = { regex: '^(react|expo|@reduxjs)', message: 'Rules and data stay plain.' };
+
+function layerRule(folders, index) {
+  const above = LAYERS.slice(0, index).flat();
+  const patterns = [STAND_INS, PHONE_SERVICES, NET_INFO];
+  if (above.length > 0) {
+    patterns.push({
+      regex: `^(\\.\\./)+(?!navigation/routes$)(${above.join('|')})(/|$)`,
+      message: 'That folder is above this one. See docs/architecture.md.',
+    });
+  }
+  if (folders.includes('lib') || folders.includes('data')) {
+    patterns.push(REACT);
+  }
+  return {
+    files: folders.map(folder => `src/${folder}/**`),
+    ignores: ['**/*.test.*', 'src/services/phone/placeLookup.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'crypto', property: 'randomUUID' },
+].map(member => ({ ...member, message: 'Hermes lacks it, so it would fail only on a phone.' }));
+
+module.exports = [
+  { ignores: ['android', 'ios', 'build', '**/.expo', '**/.venv'] },
+  // There is no Flow here, and its plugin does not run on ESLint 9.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+  {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: { curly: ['error', 'all'] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'test/**', 'bench/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  ...LAYERS.map(layerRule),
+  {
+    files: ['App.tsx', 'index.js'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [STAND_INS] }] },
+  },
+  {
+    files: ['App.tsx', 'src/**', 'modules/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+];

@@ -9,7 +9,7 @@ import { Touchable } from '../components/Touchable';
 import { useAppSelector } from '../hooks/store';
 import { type IsoMonth, monthNumberOf, monthsIn } from '../lib/dates/dates';
 import { monthAndYear, shortMonthName } from '../lib/dates/dateWords';
-import { overlaps, wholeMonth } from '../lib/dates/spans';
+import { overlaps } from '../lib/dates/spans';
 import { type DayKind, type DayMark, markDays } from '../lib/leave/dayMarks';
 import type { LeaveYear } from '../lib/leave/leaveYear';
 import type { TripPlan } from '../lib/records/trip';
@@ -45,8 +45,7 @@ export function YearGrid({ year, trips, onPressMonth }: YearGridProps): ReactNod
     <>
       <Panel flush style={styles.months}>
         {monthsIn(year).map(month => {
-          const inMonth = trips.filter(trip => overlaps(trip, wholeMonth(month)));
-          const marks = markDays(calendar.daysOfMonth(month), inMonth, today);
+          const marks = markDays(calendar.daysOfMonth(month), trips, today);
           return (
             <Touchable
               key={month}

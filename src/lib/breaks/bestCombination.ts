@@ -1,6 +1,6 @@
 import type { Break } from './findBreaks';
 
-export interface Search {
+interface Search {
   /** In order of their start. */
   breaks: Break[];
   /** How many days were searched for them. */
@@ -10,107 +10,129 @@ export interface Search {
   expiring: { days: number; deadline: number; costInTime(found: Break): number };
   /** The most that may be spent on top of the expiring days that are used. */
   drawLimit: number;
-  /** When given, at least one chosen break must pass. */
-  isRequired?(found: Break): boolean;
+  /** When given, one chosen break must be at least this long. */
+  bigBreakDays?: number;
 }
 
 /**
  * The best score for each exact spend, counted in steps of a day or half a day. A day off scores 1,
- * and a hundredth of an expiring day outweighs a whole year of them.
+ * and a hundredth of an expiring day outweighs a whole year of them. Below 0 means no such plan.
  */
 type Row = number[];
 /** A row for each day: the best plans after which a break may start on that day. */
 type Table = Row[];
 
 const RESCUE_SCORE = 100_000;
-const UNREACHED = -1_000_000_000;
+const NO_PLAN = -1_000_000_000;
 
 /**
  * The exact best set of separate breaks: the most expiring days used, then the most days off, then
  * the least spent. It is a knapsack along the calendar. Empty when no set fits.
  */
 export function bestCombination(search: Search): Break[] {
-  const { breaks, dayCount, expiring, isRequired } = search;
-  const step = breaks.some(found => !Number.isInteger(found.cost)) ? 0.5 : 1;
-  const width = Math.floor(search.budget / step) + 1;
+  const { breaks, dayCount, budget, expiring, drawLimit, bigBreakDays = Infinity } = search;
+  const step = breaks.some(found => found.cost % 1 !== 0) ? 0.5 : 1;
+  const steps = (days: number): number => Math.floor(days / step);
 
-  // A break and the working day after it lead from one day of the table to a later one.
+  // A break, with the working day after it, leads from its first day to a later one.
   const leadingTo: Break[][] = Array.from({ length: dayCount + 1 }, () => []);
   breaks.forEach(found => leadingTo[found.offset + found.daysOff + 1].push(found));
 
-  /** The row that a move starts from. Passing the deadline settles the expiring days used. */
+  /** The row that a move to `day` starts from. Passing the deadline scores the expiring days. */
   function rowBefore(table: Table, day: number, taken?: Break): Row {
     const from = taken ? taken.offset : day - 1;
     if (from >= expiring.deadline || day < expiring.deadline) {
       return table[from];
     }
     const inTime = taken ? expiring.costInTime(taken) : 0;
-    return table[from].map((score, spend) => {
-      return score + Math.round(Math.min(spend * step + inTime, expiring.days) * RESCUE_SCORE);
-    });
+    return table[from].map((score, spend) =>
+      Math.round(score + Math.min(spend * step + inTime, expiring.days) * RESCUE_SCORE),
+    );
   }
 
-  function improve(row: Row, before: Row, { cost, daysOff }: Break): void {
-    for (let spend = cost / step, earlier = 0; spend < width; spend++, earlier++) {
-      const score = before[earlier] + daysOff;
-      if (score > row[spend]) {
-        row[spend] = score;
-      }
+  /**
+   * Whether the same break from a day later always does as well, because that day's leave buys as
+   * much earlier in the year. Skipping those, which are most, changes no score.
+   */
+  const outdoneRows = new Map<Row, boolean>();
+  function isOutdone(table: Table, found: Break, later?: Break): boolean {
+    const start = found.offset + 1;
+    if (later?.offset !== start || start === expiring.deadline || found.daysOff === bigBreakDays) {
+      return false;
     }
+    const row = table[found.offset];
+    let answer = outdoneRows.get(row);
+    if (answer === undefined) {
+      answer = !improve([...table[start]], row, steps(found.cost - later.cost), 1);
+      outdoneRows.set(row, answer);
+    }
+    return answer;
   }
 
-  /** Any plan; or, given that table, the plans that continue one of its with a required break. */
-  function fillTable(anyPlan?: Table): Table {
-    const table = [Array<number>(width).fill(UNREACHED)];
-    table[0][0] = anyPlan ? UNREACHED : 0;
+  /** The table of all plans or, given that, of the plans that hold a big break. */
+  function fillTable(anyPlans?: Table): Table {
+    const table = [[anyPlans ? NO_PLAN : 0, ...Array<number>(steps(budget)).fill(NO_PLAN)]];
     for (let day = 1; day <= dayCount; day++) {
-      const row = rowBefore(table, day).slice();
-      leadingTo[day].forEach(found => {
-        const source = anyPlan && isRequired?.(found) ? anyPlan : table;
-        improve(row, rowBefore(source, day, found), found);
+      const row = [...rowBefore(table, day)];
+      leadingTo[day].forEach((found, index, others) => {
+        const source = anyPlans && found.daysOff >= bigBreakDays ? anyPlans : table;
+        if (!isOutdone(source, found, others[index + 1])) {
+          improve(row, rowBefore(source, day, found), steps(found.cost), found.daysOff);
+        }
       });
       table.push(row);
     }
     return table;
   }
 
+  /** The least spend with the top score, among those that the balance can pay. */
   function bestSpend(row: Row): number {
-    let best = 0;
-    row.forEach((score, spend) => {
-      const drawnScore = Math.round((spend * step - search.drawLimit) * RESCUE_SCORE);
-      if (score > Math.max(row[best], 0) && score >= drawnScore) {
-        best = spend;
-      }
-    });
-    return best;
+    return row.reduce((best, score, spend) => {
+      const isPayable = score >= Math.round((spend * step - drawLimit) * RESCUE_SCORE);
+      return isPayable && score > Math.max(row[best], 0) ? spend : best;
+    }, 0);
   }
 
-  const anyPlan = fillTable();
-  let table = isRequired ? fillTable(anyPlan) : anyPlan;
-  const total = bestSpend(table[dayCount]);
+  /**
+   * Reads the plan back from the last day. Where a break is optional, it is taken only if spending
+   * is behind an even pace, which spreads equally good breaks over the year.
+   */
+  function walkBack(lastTable: Table): Break[] {
+    const total = bestSpend(lastTable[dayCount]);
+    const chosen: Break[] = [];
+    let [table, day, spend] = [lastTable, dayCount, total];
+    const sourceOf = (found: Break): Table => (found.daysOff >= bigBreakDays ? allPlans : table);
+    const leadsHere = (found: Break): boolean =>
+      rowBefore(sourceOf(found), day, found)[spend - steps(found.cost)] + found.daysOff ===
+      table[day][spend];
 
-  // Walk back through the table. Where a break is optional, take it only if spending is behind an
-  // even pace, which spreads equally good breaks over the year.
-  const chosen: Break[] = [];
-  for (let day = dayCount, spend = total; spend > 0;) {
-    const score = table[day][spend];
-    const sourceFor = (found: Break): Table => (isRequired?.(found) ? anyPlan : table);
-    const canPass = rowBefore(table, day)[spend] === score;
-    const isBehind = spend / total >= day / dayCount;
-    const taken =
-      (isBehind || !canPass) &&
-      leadingTo[day].findLast(found => {
-        const before = rowBefore(sourceFor(found), day, found);
-        return before[spend - found.cost / step] + found.daysOff === score;
-      });
-    if (taken) {
-      chosen.unshift(taken);
-      table = sourceFor(taken);
-      spend -= taken.cost / step;
-      day = taken.offset;
-    } else {
-      day -= 1;
+    while (spend > 0) {
+      const isNeeded = rowBefore(table, day)[spend] !== table[day][spend];
+      const isBehind = spend / total >= day / dayCount;
+      const taken = (isNeeded || isBehind) && leadingTo[day].findLast(leadsHere);
+      if (taken) {
+        chosen.unshift(taken);
+        [table, day, spend] = [sourceOf(taken), taken.offset, spend - steps(taken.cost)];
+      } else {
+        day -= 1;
+      }
+    }
+    return chosen;
+  }
+
+  const allPlans = fillTable();
+  return walkBack(bigBreakDays < Infinity ? fillTable(allPlans) : allPlans);
+}
+
+/** Raises the row wherever a plan from `before` does better with one more break. Says if any did. */
+function improve(row: Row, before: Row, cost: number, daysOff: number): boolean {
+  let isRaised = false;
+  for (let spend = row.length - 1; spend >= cost; spend--) {
+    const score = before[spend - cost] + daysOff;
+    if (score > row[spend] && score > 0) {
+      row[spend] = score;
+      isRaised = true;
     }
   }
-  return chosen;
+  return isRaised;
 }

@@ -5,18 +5,16 @@ import type { LeaveYear } from '../leave/leaveYear';
 import type { Ledger } from '../leave/ledger';
 import { drawLimit } from '../leave/payment';
 import { bestCombination } from './bestCombination';
-import { type Break, breakCostIn, findBreaks, sizeOf } from './findBreaks';
+import { type Break, breakCostIn, findBreaks } from './findBreaks';
 
 export const PLAN_STYLES = ['aroundHolidays', 'longWeekends', 'fullWeeks', 'oneBigTrip'] as const;
 export type PlanStyle = (typeof PLAN_STYLES)[number];
 
-type BreakTest = (found: Break) => boolean;
-
-const STYLE_RULES: Record<PlanStyle, { every?: BreakTest; atLeastOne?: BreakTest }> = {
+const STYLE_RULES: Record<PlanStyle, { every?(found: Break): boolean; bigBreakDays?: number }> = {
   aroundHolidays: { every: found => found.firstHoliday !== undefined },
   longWeekends: {},
-  fullWeeks: { every: found => sizeOf(found) !== 'longWeekend' },
-  oneBigTrip: { atLeastOne: found => sizeOf(found) === 'twoWeeks' },
+  fullWeeks: { every: found => found.daysOff >= 9 },
+  oneBigTrip: { bigBreakDays: 14 },
 };
 
 export interface PlanRequest {
@@ -40,7 +38,7 @@ export interface YearPlan {
 /** The best use of a budget in one leave year. Breaks are cut at the year's ends. */
 export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): YearPlan {
   const { year, budget, style, dropped } = request;
-  const { every, atLeastOne } = STYLE_RULES[style];
+  const { every, bigBreakDays } = STYLE_RULES[style];
   const span = {
     startDate: holds(year, today) ? today : addDays(year.startDate, -1),
     endDate: addDays(year.endDate, 1),
@@ -66,7 +64,7 @@ export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): 
     budget,
     expiring: { days: expiringDays, deadline: lengthOf(inTime), costInTime },
     drawLimit: drawLimit(account),
-    isRequired: atLeastOne,
+    bigBreakDays,
   });
 
   return {
@@ -74,11 +72,11 @@ export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): 
     cost: sumDays(breaks, found => found.cost),
     daysOff: sumDays(breaks, found => found.daysOff),
     rescuedDays: Math.min(sumDays(breaks, costInTime), expiringDays),
-    daysNeeded: breaks.length === 0 ? cheapestCost(candidates, atLeastOne) : undefined,
+    daysNeeded: breaks.length === 0 ? cheapestCost(candidates, bigBreakDays) : undefined,
   };
 }
 
-function cheapestCost(breaks: Break[], test: BreakTest = () => true): number | undefined {
-  const costs = breaks.filter(test).map(found => found.cost);
+function cheapestCost(breaks: Break[], leastDaysOff = 0): number | undefined {
+  const costs = breaks.filter(found => found.daysOff >= leastDaysOff).map(found => found.cost);
   return costs.length > 0 ? Math.min(...costs) : undefined;
 }

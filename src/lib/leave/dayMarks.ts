@@ -1,7 +1,7 @@
 import { datesOfMonth, type IsoDate, type IsoMonth, weekdayOf } from '../dates/dates';
-import { holds } from '../dates/spans';
+import { holds, overlaps } from '../dates/spans';
 import type { TripPlan } from '../records/trip';
-import { holidayNamesIn, restsOnEstimate } from './holidayNames';
+import { holidayNamesIn } from './holidayNames';
 import { dayCost } from './tripCost';
 import type { Day } from './workCalendar';
 
@@ -45,9 +45,13 @@ function signOf(day: Day, trip?: TripPlan): DayMark['sign'] {
   return day.companyHolidays.length > 0 ? 'company' : undefined;
 }
 
+function holidayNote(name: string, day: Day): string {
+  const isEstimate = day.publicHolidays.some(holiday => holiday.name === name && holiday.estimated);
+  return isEstimate ? `${name} (estimate)` : name;
+}
+
 export function notesOn(day: Day): string[] {
-  const estimate = restsOnEstimate([day]) ? ' (estimate)' : '';
-  const notes = day.isHoliday ? holidayNamesIn([day]).map(name => name + estimate) : [];
+  const notes = day.isHoliday ? holidayNamesIn([day]).map(name => holidayNote(name, day)) : [];
   if (day.isMakeUpDay) {
     notes.push('Make-up working day');
   }
@@ -58,8 +62,10 @@ export function notesOn(day: Day): string[] {
 }
 
 export function markDays(days: Day[], trips: TripPlan[], today?: IsoDate): DayMark[] {
+  const span = { startDate: days[0].date, endDate: days[days.length - 1].date };
+  const nearby = trips.filter(trip => overlaps(trip, span));
   return days.map(day => {
-    const trip = trips.find(other => holds(other, day.date));
+    const trip = nearby.find(other => holds(other, day.date));
     return {
       date: day.date,
       kind: kindOf(day, trip),

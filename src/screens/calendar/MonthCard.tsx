@@ -7,7 +7,7 @@ import { Panel } from '../../components/Panel';
 import { useAppSelector } from '../../hooks/store';
 import type { IsoDate, IsoMonth } from '../../lib/dates/dates';
 import { monthAndYear } from '../../lib/dates/dateWords';
-import { holds, overlaps, wholeMonth } from '../../lib/dates/spans';
+import { holds } from '../../lib/dates/spans';
 import { markDays } from '../../lib/leave/dayMarks';
 import { planFor } from '../../lib/trips/newTrip';
 import {
@@ -38,7 +38,7 @@ export const MonthCard = memo(function Month({
   const { ledger, today, words } = useAppSelector(selectQuoteContext);
   const bounds = useAppSelector(selectSelectableDates);
   const { firstWeekday } = useAppSelector(selectConventions);
-  const trips = ledger.trips.filter(trip => overlaps(trip, wholeMonth(month)));
+  const { trips } = ledger;
   const selection =
     from && to ? planFor({ startDate: from, endDate: to, name: 'new trip' }) : undefined;
 

@@ -9,15 +9,19 @@ import { countdownTo } from '../../lib/trips/tripFace';
 import type { WidgetDay, WidgetTimeline } from '../../lib/widgets/widgetTimeline';
 import type { RootState } from '../rootReducer';
 import { selectEntitlement, selectSetupComplete } from './app';
-import { conventionsOn, selectLeaveYear, selectLedger, selectToday } from './leave';
+import { conventionsOn, selectLeaveYear, selectLedger, selectToday, selectTrips } from './leave';
 import { selectTripImageKey } from './places';
 
-/** The ring and the postcard as they stand on any date. */
+const selectTripsToCome = createSelector([selectTrips, selectToday], (trips, today) =>
+  trips.filter(({ endDate }) => endDate >= today),
+);
+
+/** The ring and the postcard as they stand today or on any later date. */
 const selectSummaryOn = createSelector(
-  [selectLedger, selectTripImageKey],
-  (ledger, imageKeyOf) =>
+  [selectLedger, selectTripsToCome, selectTripImageKey],
+  (ledger, trips, imageKeyOf) =>
     (date: IsoDate): WidgetDay => {
-      const trip = ledger.trips.find(({ endDate }) => endDate >= date);
+      const trip = trips.find(({ endDate }) => endDate >= date);
       return {
         balance: balanceFaceOf(balanceOn(ledger.accountOn(date), date)),
         trip: trip && {

@@ -14,7 +14,7 @@ export function UnsavedWarning(): ReactNode {
     return null;
   }
   return (
-    <SafeAreaView edges={['top']} aria-live="assertive" style={styles.place}>
+    <SafeAreaView edges={['top']} accessibilityLiveRegion="assertive" style={styles.place}>
       <Banner
         icon="content-save-alert-outline"
         tone="error"

@@ -14,7 +14,8 @@ export function OnOff({ label, value, onChange }: OnOffProps): ReactNode {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not pass aria-label on to the phone.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={space.md}

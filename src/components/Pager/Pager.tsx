@@ -26,7 +26,7 @@ export function Pager<Item>({ noun, items, value, nameOf, onChange }: PagerProps
         disabled={index <= 0}
         onPress={() => onChange(items[index - 1])}
       />
-      <AppText variant="label" aria-live="polite" style={styles.name} boxed>
+      <AppText variant="label" accessibilityLiveRegion="polite" style={styles.name} boxed>
         {nameOf(value)}
       </AppText>
       <RoundButton

@@ -63,7 +63,7 @@ export function TripEditor({ saved, destination }: TripEditorProps): ReactNode {
     <>
       {!datesProblem && (
         <>
-          <AppText variant="caption" color="text" aria-live="polite" centred>
+          <AppText variant="caption" color="text" accessibilityLiveRegion="polite" centred>
             {quoteWords(quote, context.today)}
           </AppText>
           <RefusalNote refusal={quote.refusal} />

@@ -14,20 +14,27 @@ import { WIDGETS_PRODUCT } from '../../services/billing';
 import { selectEntitlement } from '../../store/selectors/app';
 import { selectSummary } from '../../store/selectors/summary';
 import { ShopStatus } from './ShopStatus';
-import { useShop } from './useShop';
+import { type ShopOutcome, useShop } from './useShop';
 
 const HOW_TO_ADD =
   Platform.OS === 'ios'
     ? 'Touch and hold your Home Screen, tap Edit, then Add Widget, and choose Longaway.'
     : 'Touch and hold your home screen, tap Widgets, and choose Longaway.';
 
+/** An approval or a refund can arrive while the page still shows how the last attempt went. */
+function outcomeNow(last: ShopOutcome | undefined, isUnlocked: boolean): ShopOutcome | undefined {
+  if (isUnlocked) {
+    return last === 'pending' ? 'purchased' : last;
+  }
+  return last === 'purchased' || last === 'restored' ? undefined : last;
+}
+
 export function WidgetsScreen(): ReactNode {
   const shop = useShop();
   const { balance, trip } = useAppSelector(selectSummary);
   const { widgetsUnlocked } = useAppSelector(selectEntitlement);
   const price = shop.priceOf(WIDGETS_PRODUCT);
-  // An approval can arrive while the page still says that it is waiting.
-  const outcome = widgetsUnlocked && shop.outcome === 'pending' ? 'purchased' : shop.outcome;
+  const outcome = outcomeNow(shop.outcome, widgetsUnlocked);
 
   const footer = (
     <>

@@ -1,8 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../App';
 import { storeRecords } from '../dev/storeRecords';
 import type { Records } from '../src/lib/records/records';
 import { aPhone } from './fakes/phone';
+
+type Name = string | RegExp;
 
 let currentPhone: ReturnType<typeof aPhone>;
 
@@ -17,10 +20,12 @@ export async function settle(milliseconds = 20) {
 /** Starts the real app on a phone that holds the records, or as a new install. */
 export async function launch(records?: Records, phone = aPhone()) {
   if (records) {
-    await storeRecords(phone, records);
+    // Only the storage is shared, so the store that writes the records hears nothing afterwards.
+    await storeRecords({ ...aPhone(), storage: phone.storage }, records);
   }
   currentPhone = phone;
   jest.clearAllTimers();
+  jest.clearAllMocks();
   render(<App services={phone} />);
   await settle();
   return phone;
@@ -32,8 +37,28 @@ export async function relaunch() {
   await launch(undefined, currentPhone);
 }
 
-export async function tap(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+/** `getByRole` searches inside every control for the name, so a match by label is tried first. */
+function control(role: string, name: Name) {
+  const labelled = screen.queryAllByLabelText(name).filter(({ props }) => props.role === role);
+  return labelled.length === 1 ? labelled[0] : screen.getByRole(role, { name });
+}
+
+export function button(name: Name) {
+  return control('button', name);
+}
+
+export async function tap(name: Name, role = 'button') {
+  fireEvent.press(control(role, name));
+  await settle();
+}
+
+/** The second tap lands before the screen has answered the first. */
+export async function doubleTap(name: Name) {
+  const target = button(name);
+  act(() => {
+    fireEvent.press(target);
+    fireEvent.press(target);
+  });
   await settle();
 }
 
@@ -46,7 +71,44 @@ export async function type(label: string, text: string) {
   await settle();
 }
 
+/** By label, because Testing Library knows the role of only iOS's switch. */
+export async function setSwitch(label: string, isOn: boolean) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+  await settle();
+}
+
 export async function answer(label: string) {
   currentPhone.dialogs.choose(label);
   await settle();
+}
+
+export async function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settle();
+}
+
+async function changeAppState(status: AppStateStatus) {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+  act(() => listeners.forEach(([, listener]) => listener(status)));
+  await settle();
+}
+
+/** Leaves the app in the background, and returns to it on a later day. */
+export async function comeBackOn(date: string) {
+  await changeAppState('background');
+  currentPhone.now = new Date(`${date}T12:00`);
+  await changeAppState('active');
+}
+
+/** Hands a link to the running app. */
+export async function followLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => listener({ url }));
+  await settle();
+}
+
+/** Leaves the app for the phone's home screen, and returns what the widgets read there. */
+export async function widgetTimeline() {
+  await changeAppState('background');
+  return currentPhone.widgetTimeline;
 }

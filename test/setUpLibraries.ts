@@ -14,3 +14,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 200 }),
   };
 });
+
+// In development React records a stack for each element, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
+// The preset makes this a mock function, which would record each of React's millions of calls.
+performance.now = Date.now;

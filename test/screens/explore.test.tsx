@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { aUser } from '../../dev/builders';
+import { launch, openTab, relaunch, settle, tap, type } from '../app';
+import { aPhone } from '../fakes/phone';
+import { rowsOnTrips, spoken } from '../steps';
+
+const listedPlaces = () => spoken(/^(Save|Unsave) /).map(label => label.replace(/^\w+ /, ''));
+const filtersInUse = () => spoken(/^Remove /).map(label => label.replace('Remove ', ''));
+
+let phone;
+
+describe('Where to go on a break', () => {
+  beforeEach(async () => {
+    await launch(aUser());
+    await openTab('Breaks');
+    await tap('Easter: Take 4, get 10');
+    await tap('Where to go');
+  });
+
+  it('opens Explore for the break’s month and length', () => {
+    expect(filtersInUse()).toEqual(['March', '7–10 days']);
+  });
+
+  it('leads through a place to a saved trip, with nothing entered twice', async () => {
+    const [place] = listedPlaces();
+
+    await tap(new RegExp(`^${place}, `));
+    await tap('Plan trip · 20–29 Mar');
+    await tap('Add trip');
+
+    expect(await rowsOnTrips()).toEqual([`${place}, 20–29 Mar, 4 days`]);
+  });
+});
+
+describe('Explore', () => {
+  beforeEach(async () => {
+    phone = await launch(aUser());
+    await openTab('Explore');
+  });
+
+  it('finds a name typed without its accents', async () => {
+    await type('Search places', 'tromso');
+
+    expect(listedPlaces()).toEqual(['Tromsø']);
+  });
+
+  it('lists a saved place under Saved, after a restart too', async () => {
+    await type('Search places', 'Lisbon');
+    await tap('Save Lisbon');
+
+    await relaunch();
+    await openTab('Explore');
+    await tap('Saved');
+
+    expect(listedPlaces()).toEqual(['Lisbon']);
+  });
+
+  it('offers to clear filters that hide everything', async () => {
+    await type('Search places', 'Lisbon');
+    await tap('Saved');
+
+    await tap('Clear filters');
+
+    expect(listedPlaces()).toEqual(['Lisbon']);
+  });
+
+  it('plans Lisbon over Easter, the cheapest dates in its best months', async () => {
+    await type('Search places', 'Lisbon');
+    await tap(/^Lisbon, Portugal/);
+
+    await tap('Plan trip');
+    await tap('Add trip');
+
+    expect(await rowsOnTrips()).toEqual(['Lisbon, 26–29 Mar, 0 days']);
+  });
+
+  it('searches for flights to a place from the home airport', async () => {
+    await type('Search places', 'Lisbon');
+    await tap(/^Lisbon, Portugal/);
+
+    await tap('Flights');
+
+    expect(decodeURIComponent(phone.openedUrls[0])).toMatch(/Flights from LHR to LIS$/);
+  });
+
+  it('opens a place that a lookup finds', async () => {
+    await type('Search places', 'Atlantis');
+
+    await tap('Look up Atlantis');
+
+    expect(screen.getByRole('heading', { name: 'Atlantis' })).toBeOnTheScreen();
+  });
+
+  it('keeps a looked-up place for use offline', async () => {
+    await type('Search places', 'Atlantis');
+    await tap('Look up Atlantis');
+
+    phone.isOnline = false;
+    await relaunch();
+    await openTab('Explore');
+    await type('Search places', 'Atlantis');
+
+    expect(listedPlaces()).toEqual(['Atlantis']);
+  });
+
+  it('says when a lookup finds nothing', async () => {
+    await type('Search places', 'Narnia');
+
+    await tap('Look up Narnia');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't find that place");
+  });
+
+  it('hides the free-text request on a phone with no model', () => {
+    expect(screen.queryByLabelText('Describe a trip')).toBeNull();
+  });
+});
+
+describe('a free-text request', () => {
+  async function request(text: string) {
+    await type('Describe a trip', text);
+    fireEvent(screen.getByLabelText('Describe a trip'), 'submitEditing');
+    await settle();
+  }
+
+  beforeEach(async () => {
+    phone = await launch(aUser());
+    phone.queryParser.hasModel = true;
+    await openTab('Explore');
+  });
+
+  it('becomes ordinary filter chips', async () => {
+    await request('somewhere warm for a week in March');
+
+    expect(filtersInUse()).toEqual(['March', '7–10 days', 'Warm, 22°+']);
+  });
+
+  it('says when it is unreadable, and changes no filter', async () => {
+    await request('in March');
+
+    await request('surprise me');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t read that/);
+    expect(filtersInUse()).toEqual(['March']);
+  });
+});

@@ -1,0 +1,141 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { button, openTab, settle, tap, type } from './app';
+
+/** What a screen reader says for each element whose label matches. */
+export function spoken(pattern: RegExp): string[] {
+  return screen
+    .queryAllByLabelText(pattern)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+}
+
+/** Opens Home and reads its ring: "21 days left in 2027. 0 used, 4 booked." */
+export async function ringOnHome() {
+  await openTab('Home');
+  return spoken(/ used, .* booked\.$/)[0];
+}
+
+/** Opens Trips and reads its rows: "Ski week, 1–5 Feb, 5 days". */
+export async function rowsOnTrips() {
+  await openTab('Trips');
+  return spoken(/, ([\d.]+ days?|not leave)$/);
+}
+
+export async function tapDay(date: string) {
+  // Either order of day and month, since it follows the user's country.
+  const [dayFirst, monthFirst] = ['D MMMM YYYY', 'MMMM D YYYY'].map(order =>
+    dayjs(date).format(order),
+  );
+  await tap(new RegExp(`^\\w+day,? (${dayFirst}|${monthFirst})`));
+}
+
+/** Taps a first and a last day on the Calendar, which raises the cost sheet. */
+export async function selectOnCalendar(startDate: string, endDate: string) {
+  await openTab('Calendar');
+  await tap(new RegExp(`^${dayjs(startDate).format('MMMM YYYY')}:`));
+  await tapDay(startDate);
+  await tapDay(endDate);
+}
+
+/** Opens a date field, turns to the date's month and taps the day. */
+export async function chooseDate(field: string, date: string) {
+  await tap(new RegExp(`^${field}: `));
+  const shownMonth = dayjs(`1 ${screen.getByText(/^[A-Z][a-z]+ \d{4}$/).props.children}`);
+  const turns = dayjs(date).startOf('month').diff(shownMonth, 'month');
+  const arrow = button(turns > 0 ? 'Next month' : 'Previous month');
+  for (let turn = 0; turn < Math.abs(turns); turn += 1) {
+    fireEvent.press(arrow);
+  }
+  await tapDay(date);
+}
+
+/** Opens a field's picker, searches for the option and taps it. */
+export async function pick(field: string, option: string, search = option) {
+  await tap(new RegExp(`^${field}: `));
+  await type('Search', search);
+  await tap(option);
+}
+
+/** Fills in a new trip's form, and leaves it unsaved. */
+export async function enterTrip(startDate: string, endDate: string, name = 'Away') {
+  await openTab('Trips');
+  await tap('New trip');
+  await type('Name', name);
+  await chooseDate('From', startDate);
+  await chooseDate('To', endDate);
+}
+
+export async function addTrip(startDate: string, endDate: string, name = 'Away') {
+  await enterTrip(startDate, endDate, name);
+  await tap('Save');
+}
+
+export async function openTrip(name: string) {
+  await openTab('Trips');
+  await tap(name);
+}
+
+/** Deletes a trip from the list as a screen reader does, which then asks. */
+export async function askToDeleteTrip(name: string) {
+  await openTab('Trips');
+  fireEvent(button(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await settle();
+}
+
+/** Goes from Home to one row of Settings. */
+export async function openSetting(name: string) {
+  await tap('Settings');
+  await tap(name);
+}
+
+/** Goes from Home to a setting's form, fills it in, saves it and returns. */
+export async function changeSetting(name: string, fillIn: () => Promise<void>) {
+  await openSetting(name);
+  await fillIn();
+  await tap('Save');
+  await tap('Back');
+}
+
+export async function enterCarryOver(days: string, lastDay: string) {
+  await changeSetting('Carry-over', async () => {
+    await type('Days carried over', days);
+    await chooseDate('Use them by', lastDay);
+  });
+}
+
+/** Goes from Home to add a day named "Office closed", and returns. */
+export async function addCompanyHoliday(date: string, timeOff = 'Full day') {
+  await changeSetting('My holidays', async () => {
+    await tap('Add a company holiday');
+    await type('Name', 'Office closed');
+    await chooseDate('From', date);
+    await tap(`Time off: ${timeOff}`, 'radio');
+  });
+  await tap('Back');
+}
+
+export async function toggleWeekdays(...weekdays: string[]) {
+  for (const weekday of weekdays) {
+    await tap(weekday, 'checkbox');
+  }
+}
+
+/** Accepts Setup's ready answers until it asks the question. */
+export async function continueTo(question: string) {
+  for (let step = 1; step < 7 && !screen.queryByLabelText(question); step += 1) {
+    await tap('Continue');
+  }
+}
+
+export async function finishSetup() {
+  await continueTo('Where do you fly from');
+  await tap('Show my leave');
+}
+
+/** Goes from Home to buy the widgets, and returns. */
+export async function buyWidgets() {
+  await openSetting('Widgets');
+  await tap('Unlock for £2.99');
+  await tap('Back');
+  await tap('Back');
+}

@@ -9,7 +9,10 @@ export const UNSTORABLE_ADVICE = 'Check your phone’s date and what you entered
 
 /** Whether the next launch could read the result. One bad value would shut it out of all the rest. */
 export function isStorable({ stored }: RootState, actions: UnknownAction[]): boolean {
-  return storedSchema.safeParse(actions.reduce(storedReducer, stored)).success;
+  const next = actions.reduce(storedReducer, stored);
+  const checked = new Set(stored.trips);
+  const trips = next.trips.filter(trip => !checked.has(trip));
+  return storedSchema.safeParse({ ...next, trips }).success;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { groupBy, memoize } from '../collections';
 import {
+  addDays,
   type DateSpan,
   datesOfMonth,
   dayOfMonth,
@@ -105,8 +106,11 @@ export function createWorkCalendar(terms: WorkTerms, source: HolidaySource): Wor
   }
 
   function hasHolidayData(span: DateSpan): boolean {
-    const moves = terms.workplaces.map(({ from }) => from).filter(from => holds(span, from));
-    return [span.startDate, ...moves, span.endDate].every(date => {
+    const aroundMoves = terms.workplaces
+      .slice(1)
+      .flatMap(({ from }) => [addDays(from, -1), from])
+      .filter(date => holds(span, date));
+    return [span.startDate, ...aroundMoves, span.endDate].every(date => {
       const { countryCode } = inForceOn(terms.workplaces, date);
       return source.holidayCountry(countryCode)?.years.includes(yearOf(date));
     });

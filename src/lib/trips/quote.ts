@@ -1,7 +1,7 @@
 import { unique } from '../collections';
 import type { IsoDate } from '../dates/dates';
 import type { DateWords } from '../dates/dateWords';
-import { holds, overlaps } from '../dates/spans';
+import { encloses, holds, overlaps } from '../dates/spans';
 import { roundDays, sumDays } from '../leave/amounts';
 import { balanceOn } from '../leave/balance';
 import type { LeaveYear } from '../leave/leaveYear';
@@ -54,15 +54,15 @@ function datesRefusal(plan: TripPlan, others: Trip[], words: DateWords): Refusal
 
 function shortfallReason(
   { account, rescued }: Payment,
-  isSplit: boolean,
+  plan: TripPlan,
   { today, words }: QuoteContext,
 ): string | undefined {
   const outOfReach = roundDays(balanceOn(account, today).expiring - (rescued?.days ?? 0));
-  const expiry = account.unusedCarryOver.at(-1);
+  const expiry = account.unusedCarryOver.findLast(({ date }) => date < plan.endDate);
   if (expiry && outOfReach > 0) {
     return `${countOf(outOfReach, 'day')} of carry-over must be used by ${words.day(expiry.date)}.`;
   }
-  if (isSplit) {
+  if (!encloses(account.year, plan)) {
     return `That is the part of the trip in your ${account.year.name} leave year.`;
   }
   return holds(account.year, today)
@@ -97,12 +97,12 @@ export function quoteTrip(plan: TripPlan, context: QuoteContext, saved?: Trip): 
   const balanceRefusal: Refusal | undefined = short && {
     about: 'balance',
     message: `Needs ${countOf(short.cost, 'day')}, ${short.payable} left`,
-    reason: shortfallReason(short.payment, years.length > 1, context),
+    reason: shortfallReason(short.payment, plan, context),
   };
 
   return {
     cost: sumDays(leaveDays, ({ cost }) => cost),
-    years,
+    years: years.map(({ year, cost, remainingAfter }) => ({ year, cost, remainingAfter })),
     rescuedDays: sumDays(years, ({ rescued }) => rescued),
     refusal: datesRefusal(plan, ledger.trips, words) ?? balanceRefusal,
   };

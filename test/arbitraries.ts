@@ -4,8 +4,10 @@ import { addDays, type DateSpan, type IsoDate } from '../src/lib/dates/dates';
 import { datesIn, overlaps } from '../src/lib/dates/spans';
 import type { Adjustment, CarryOver } from '../src/lib/records/profile';
 import { type Records, recordsSchema } from '../src/lib/records/records';
+import { chosenYearStartSchema } from '../src/lib/records/setup';
 import type { Portion, Trip } from '../src/lib/records/trip';
-import type { CompanyHoliday, MustWorkSpan } from '../src/lib/records/workDates';
+import type { CompanyHoliday } from '../src/lib/records/workDates';
+import { aLaunch } from './ledgers';
 
 /** Every property test draws from this seed, so a run repeats exactly. */
 export const SEED = 2027;
@@ -16,7 +18,7 @@ export function anyDate(first: IsoDate, days: number): fc.Arbitrary<IsoDate> {
 }
 
 /** Half days mostly, and two decimals now and then. */
-function anyAmount(max: number): fc.Arbitrary<number> {
+export function anyAmount(max: number): fc.Arbitrary<number> {
   return fc.oneof(
     { weight: 3, arbitrary: fc.nat(max * 2).map(halves => halves / 2) },
     { weight: 1, arbitrary: fc.nat(max * 100).map(hundredths => hundredths / 100) },
@@ -37,9 +39,14 @@ function anyListOf<Item extends { id: string }>(
   return fc.uniqueArray(item, { selector: ({ id }) => id, maxLength });
 }
 
+/** A list that holds the item one time in four. */
+function seldom<Item>(item: fc.Arbitrary<Item>): fc.Arbitrary<Item[]> {
+  return fc.tuple(item, fc.nat(3)).map(([value, die]) => (die === 3 ? [value] : []));
+}
+
 export const anyToday = anyDate('2027-01-01', 365);
 
-const anyWorkplace = fc.constantFrom(
+export const anyWorkplace = fc.constantFrom(
   { countryCode: 'GB', regionCode: 'ENG' },
   { countryCode: 'GB', regionCode: 'SCT' },
   { countryCode: 'DE', regionCode: 'BY' },
@@ -51,9 +58,9 @@ const anyWorkplace = fc.constantFrom(
   { countryCode: 'TR' },
 );
 
-const anyWeek = fc.oneof(
-  fc.constant([1, 2, 3, 4, 5]),
-  fc.constantFrom([0, 1, 2, 3, 4], [1, 2, 3], [1, 2, 3, 4, 5, 6]),
+export const anyWeek = fc.oneof(
+  fc.constant<number[]>([1, 2, 3, 4, 5]),
+  fc.constantFrom<number[]>([0, 1, 2, 3, 4], [1, 2, 3], [1, 2, 3, 4, 5, 6]),
   fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
 );
 
@@ -103,18 +110,14 @@ const anyCompanyHoliday: fc.Arbitrary<CompanyHoliday> = fc
     aCompanyHoliday(startDate, { endDate, portion, repeatsYearly }),
   );
 
-const anyMustWorkSpan: fc.Arbitrary<MustWorkSpan> = anySpan(21).map(span => ({
-  ...span,
-  id: `launch-${span.startDate}`,
-  label: 'Launch',
-}));
+const anyMustWorkSpan = anySpan(21).map(({ startDate, endDate }) => aLaunch(startDate, endDate));
 
 /** Someone who set up on 1 January 2027. Their years may be overdrawn. */
 export const anyUser: fc.Arbitrary<Records> = fc
   .tuple(
     anyWorkplace,
     fc.record({
-      workingWeekdays: anyWeek.map(weekdays => [...weekdays]),
+      workingWeekdays: anyWeek,
       yearStart: anyYearStart,
       allowanceDays: fc.noBias(anyAmount(40)),
       alreadyUsedDays: fc.oneof(fc.constant(0), anyAmount(10)),
@@ -128,3 +131,28 @@ export const anyUser: fc.Arbitrary<Records> = fc
     }),
   )
   .map(([workplace, facts]) => recordsSchema.parse(aUser({ ...workplace, ...facts })));
+
+/** A user with three weeks of their leave year to go: few enough days to try every plan. */
+export const anyLastWeeks: fc.Arbitrary<{ user: Records; today: IsoDate }> = anyToday.chain(
+  today => {
+    const anyDayLeft = anyDate(today, 22);
+    const anyShortTrip = anyDayLeft.map(date => aTrip(date, addDays(date, 1)));
+    const anyClosure = fc
+      .tuple(anyDayLeft, fc.constantFrom('full', 'half'))
+      .map(([date, portion]) => aCompanyHoliday(date, { portion }));
+    const anyFacts = fc.record({
+      workingWeekdays: anyWeek,
+      allowanceDays: anyAmount(20),
+      carryOverDays: anyAmount(6),
+      carryOverExpiry: anyDayLeft,
+      companyHolidays: anyListOf(anyClosure, 3),
+      trips: seldom(anyShortTrip),
+      mustWorkSpans: seldom(anyDayLeft.map(date => aLaunch(date, date))),
+    });
+    const yearStart = chosenYearStartSchema.parse(addDays(today, 22));
+    return fc.noBias(fc.tuple(anyWorkplace, anyFacts)).map(([workplace, facts]) => ({
+      user: aUser({ ...workplace, ...facts, yearStart, setupDate: today }),
+      today,
+    }));
+  },
+);

@@ -1,0 +1,96 @@
+import type { UserFacts } from '../../../dev/builders';
+import { aLaunch, aLedger, APRIL_6, words } from '../../../test/ledgers';
+import { type BreakCard, suggestBreaks } from './suggestions';
+
+const cardsOn = (today: string, facts: UserFacts) => suggestBreaks(aLedger(facts), today).cards;
+const datesOf = (cards: BreakCard[]) => cards.map(card => words.span(card.best.break));
+
+describe('breaks that use expiring days', () => {
+  it('rank first once the banner shows', () => {
+    const facts = { carryOverDays: 3, carryOverExpiry: '2027-05-31' };
+
+    expect(datesOf(cardsOn('2027-03-31', facts))[0]).toBe('24–28 Dec');
+    expect(datesOf(cardsOn('2027-04-01', facts))[0]).toBe('30 Apr – 3 May');
+  });
+
+  it('rank first from 1 October, whenever the leave year ends', () => {
+    const carryOvers = [{ date: '2027-04-06', carryOverDays: 3, carryOverExpiry: '2027-12-31' }];
+    const facts = { yearStart: APRIL_6, profile: { carryOvers } };
+
+    expect(datesOf(cardsOn('2027-09-30', facts))[1]).toBe('13–17 Apr');
+    expect(datesOf(cardsOn('2027-10-01', facts))[1]).toBe('31 Dec – 3 Jan');
+  });
+
+  it('rank first in a leave year’s last three months, when its remainder expires', () => {
+    const facts = { yearStart: { leaveYearStartMonth: 7, leaveYearStartDay: 1 } };
+
+    expect(datesOf(cardsOn('2027-03-31', facts))[0]).toBe('24–28 Dec');
+    expect(datesOf(cardsOn('2027-04-01', facts))[0]).toBe('30 Apr – 3 May');
+  });
+
+  it('say how many they use, up to the number that would be lost', () => {
+    const carryOvers = [{ date: '2028-01-01', carryOverDays: 23 }];
+
+    const [christmas] = cardsOn('2027-10-01', { profile: { carryOvers } });
+
+    expect(christmas.options.map(offer => offer.rescued?.days)).toEqual([1, 2, 2]);
+  });
+
+  it('count carry-over before the remainder, which expires later', () => {
+    const [christmas] = cardsOn('2027-12-01', { carryOverDays: 2, carryOverExpiry: '2027-12-24' });
+
+    expect(christmas.best.rescued).toEqual({ days: 1, date: '2027-12-24' });
+  });
+
+  it('count this year’s remainder before next year’s carry-over', () => {
+    const carryOvers = [{ date: '2028-01-01', carryOverDays: 5, carryOverExpiry: '2028-03-31' }];
+
+    const [christmas] = cardsOn('2027-12-01', { profile: { carryOvers } });
+
+    expect(christmas.options.at(-1)).toMatchObject({
+      break: { startDate: '2027-12-25', endDate: '2028-01-09' },
+      rescued: { days: 3, date: '2027-12-31' },
+    });
+  });
+
+  it('must take leave before the year ends, not just start then', () => {
+    const facts = { countryCode: 'US', mustWorkSpans: [aLaunch('2027-12-29', '2027-12-30')] };
+
+    const suggestions = suggestBreaks(aLedger(facts), '2027-12-28');
+
+    expect(datesOf(suggestions.cards)[0]).toBe('31 Dec – 3 Jan');
+    expect(suggestions.answersWarning).toBe(false);
+  });
+
+  it('are ordinary long weekends when no holiday falls before the expiry', () => {
+    const cards = cardsOn('2027-01-07', { carryOverDays: 3, carryOverExpiry: '2027-02-06' });
+    const ordinary = {
+      holidays: [],
+      best: { break: { cost: 3, daysOff: 5 }, rescued: { days: 3 } },
+    };
+
+    expect(cards.slice(0, 3)).toMatchObject([ordinary, ordinary, ordinary]);
+    expect(datesOf(cards)[3]).toBe('25–29 Mar');
+  });
+
+  it('are separate ordinary breaks, as late as can use every day', () => {
+    const cards = cardsOn('2027-01-07', { carryOverDays: 5, carryOverExpiry: '2027-02-06' });
+
+    expect(datesOf(cards).slice(0, 2)).toEqual(['16–24 Jan', '30 Jan – 7 Feb']);
+  });
+
+  it('are all around holidays when one falls before the expiry', () => {
+    const cards = cardsOn('2027-03-01', { carryOverDays: 3, carryOverExpiry: '2027-03-31' });
+
+    expect(cards.filter(card => card.holidays.length === 0)).toEqual([]);
+  });
+
+  it.each([
+    ['2027-02-04', true],
+    ['2027-02-05', false],
+  ])('on %s can still save days that expire on 5 February: %s', (today, canSave) => {
+    const ledger = aLedger({ carryOverDays: 3, carryOverExpiry: '2027-02-05' });
+
+    expect(suggestBreaks(ledger, today).answersWarning).toBe(canSave);
+  });
+});

@@ -1,0 +1,140 @@
+import { aCompanyHoliday, aTrip, type UserFacts } from '../../../dev/builders';
+import { aLaunch, aLedger, words } from '../../../test/ledgers';
+import { ALWAYS } from '../dates/history';
+import { type BreakCard, cardsOfSize, suggestBreaks } from './suggestions';
+
+function cardsOn(today: string, facts: UserFacts = {}) {
+  return suggestBreaks(aLedger(facts), today).cards;
+}
+
+/** "25–29 Mar 1→5": the dates, the leave taken and the days off. */
+function summaryOf({ break: found }: BreakCard['best']) {
+  return `${words.span(found)} ${found.cost}→${found.daysOff}`;
+}
+
+const bestOf = (cards: BreakCard[]) => cards.map(card => summaryOf(card.best));
+
+function optionsAround(holiday: string, cards: BreakCard[]) {
+  return cards
+    .find(card => card.holidays.some(day => day.date === holiday))
+    ?.options.map(summaryOf);
+}
+
+describe('cards', () => {
+  it('are one for each run of holidays, the best score first and then the earlier', () => {
+    expect(bestOf(cardsOn('2027-01-07'))).toEqual([
+      '25–29 Mar 1→5',
+      '24–28 Dec 1→5',
+      '30 Apr – 3 May 1→4',
+      '28–31 May 1→4',
+      '27–30 Aug 1→4',
+      '31 Dec – 3 Jan 1→4',
+    ]);
+  });
+
+  it('put the longer of two equal scores first', () => {
+    const companyHolidays = [
+      aCompanyHoliday('2027-02-12', { portion: 'half' }),
+      aCompanyHoliday('2027-07-12', { endDate: '2027-07-14' }),
+    ];
+
+    expect(bestOf(cardsOn('2027-01-07', { companyHolidays })).slice(0, 2)).toEqual([
+      '9–14 Jul 1→6',
+      '12–14 Feb 0.5→3',
+    ]);
+  });
+
+  it.each([
+    [8, ['25–29 Mar 1→5', '20–29 Mar 4→10', '20 Mar – 4 Apr 8→16']],
+    [4, ['25–29 Mar 1→5', '20–29 Mar 4→10']],
+    [3.5, ['25–29 Mar 1→5']],
+  ])('offer the best Easter break of each size that %d days pay for', (allowanceDays, options) => {
+    expect(optionsAround('2027-03-26', cardsOn('2027-01-07', { allowanceDays }))).toEqual(options);
+  });
+
+  it('give the break over Christmas and New Year to Christmas', () => {
+    const cards = cardsOn('2027-01-07');
+
+    expect(optionsAround('2027-12-25', cards)).toContain('25 Dec – 3 Jan 3→10');
+    expect(optionsAround('2028-01-01', cards)).toContain('1–9 Jan 4→9');
+  });
+
+  it('include a holiday that falls on a Sunday', () => {
+    const cards = cardsOn('2027-01-07', { countryCode: 'DE' });
+
+    expect(optionsAround('2027-10-03', cards)).toContain('1–3 Oct 1→3');
+  });
+
+  it('look 12 months ahead', () => {
+    expect(
+      optionsAround('2028-04-14', cardsOn('2027-04-13', { alreadyUsedDays: 24 })),
+    ).toBeUndefined();
+    expect(optionsAround('2028-04-14', cardsOn('2027-04-14'))).toContain('8–23 Apr 8→16');
+  });
+
+  it('run past the end of next year for a holiday that is within 12 months', () => {
+    expect(optionsAround('2028-12-25', cardsOn('2027-12-29'))).toContain('23 Dec – 1 Jan 3→10');
+  });
+
+  it('of one size are ranked by their break of that size', () => {
+    const cards = cardsOfSize(suggestBreaks(aLedger(), '2027-01-07'), 'week');
+
+    expect(bestOf(cards).slice(0, 2)).toEqual(['25 Dec – 3 Jan 3→10', '20–29 Mar 4→10']);
+  });
+
+  it('of a size that nothing pays for are none', () => {
+    const suggestions = suggestBreaks(aLedger({ allowanceDays: 2 }), '2027-01-07');
+
+    expect(cardsOfSize(suggestions, 'twoWeeks')).toEqual([]);
+  });
+});
+
+it.each<[string, string, string, UserFacts]>([
+  ['starts tomorrow', '25–29 Mar 1→5', '2027-03-24', {}],
+  ['would start today', '26–30 Mar 1→5', '2027-03-25', {}],
+  [
+    'would touch a trip',
+    '26–30 Mar 1→5',
+    '2027-01-07',
+    { trips: [aTrip('2027-03-24', '2027-03-24')] },
+  ],
+  [
+    'would hold a must-work day',
+    '26–30 Mar 1→5',
+    '2027-01-07',
+    { mustWorkSpans: [aLaunch('2027-03-25', '2027-03-25')] },
+  ],
+])('when Easter’s first choice %s, its card shows %s', (_, best, today, facts) => {
+  expect(bestOf(cardsOn(today, facts))[0]).toBe(best);
+});
+
+describe('next year’s breaks', () => {
+  it('are all that is shown, to its last holiday, when no leave is left', () => {
+    const cards = cardsOn('2027-06-01', { alreadyUsedDays: 25 });
+
+    expect(cards.map(card => card.best.break.startDate)).toEqual([
+      '2028-04-13',
+      '2028-12-22',
+      '2028-01-01',
+      '2028-04-28',
+      '2028-05-26',
+      '2028-08-25',
+    ]);
+  });
+
+  it('are not shown when next year can’t pay for them', () => {
+    const allowances = [
+      { from: ALWAYS, allowanceDays: 25 },
+      { from: '2028-01-01', allowanceDays: 0 },
+    ];
+
+    expect(bestOf(cardsOn('2027-11-10', { profile: { allowances } }))).toEqual([
+      '24–28 Dec 1→5',
+      '31 Dec – 3 Jan 1→4',
+    ]);
+  });
+});
+
+it('has no cards once today is past the holiday data', () => {
+  expect(cardsOn('2032-06-01')).toEqual([]);
+});

@@ -1,0 +1,108 @@
+import {
+  addDays,
+  addMonths,
+  addYears,
+  daysBetween,
+  localDateOf,
+  millisecondsToMidnight,
+  monthsIn,
+  weekdayOf,
+  weekStartingOn,
+} from './dates';
+import { ALWAYS, changedOnward, changedUntilNext, inForceOn } from './history';
+import { datesIn, encloses, nearestIn, overlaps, wholeMonth } from './spans';
+
+it.each([
+  ['2027-12-31', 1, '2028-01-01'],
+  ['2028-02-28', 1, '2028-02-29'],
+  ['2027-03-01', -1, '2027-02-28'],
+  ['2028-01-01', 366, '2029-01-01'],
+])('goes from %s by %d days to %s', (from, days, to) => {
+  expect(addDays(from, days)).toBe(to);
+  expect(daysBetween(from, to)).toBe(days);
+});
+
+it('stops at the end of a shorter month', () => {
+  expect(addMonths('2027-05-31', -3)).toBe('2027-02-28');
+  expect(addYears('2028-02-29', 1)).toBe('2029-02-28');
+});
+
+it('numbers weekdays from 0 for Sunday', () => {
+  expect(['2027-01-03', '2028-02-29', '2027-12-25'].map(weekdayOf)).toEqual([0, 2, 6]);
+});
+
+it('orders a week from the region’s first weekday', () => {
+  expect(weekStartingOn(6)).toEqual([6, 0, 1, 2, 3, 4, 5]);
+});
+
+it('takes today from the local clock, to the last moment of the day', () => {
+  expect(localDateOf(new Date(2027, 0, 7, 0, 0, 0))).toBe('2027-01-07');
+  expect(localDateOf(new Date(2027, 0, 7, 23, 59, 59))).toBe('2027-01-07');
+});
+
+it('counts the time to local midnight', () => {
+  expect(millisecondsToMidnight(new Date(2027, 0, 7, 23, 59, 0))).toBe(60_000);
+});
+
+describe('a span', () => {
+  const span = { startDate: '2027-12-30', endDate: '2028-01-01' };
+
+  it('includes both of its ends', () => {
+    expect(datesIn(span)).toEqual(['2027-12-30', '2027-12-31', '2028-01-01']);
+  });
+
+  it('lists the months that it touches', () => {
+    expect(monthsIn(span)).toEqual(['2027-12', '2028-01']);
+  });
+
+  it('overlaps one that shares a day, but not one that adjoins it', () => {
+    expect(overlaps(span, { startDate: '2028-01-01', endDate: '2028-01-05' })).toBe(true);
+    expect(overlaps(span, { startDate: '2028-01-02', endDate: '2028-01-05' })).toBe(false);
+  });
+
+  it('encloses itself but nothing longer', () => {
+    expect(encloses(span, span)).toBe(true);
+    expect(encloses(span, { ...span, endDate: '2028-01-02' })).toBe(false);
+  });
+
+  it('brings a date outside it to its nearer end', () => {
+    expect(nearestIn(span, '2027-01-01')).toBe('2027-12-30');
+    expect(nearestIn(span, '2029-01-01')).toBe('2028-01-01');
+  });
+
+  it('of a whole February ends on the leap day', () => {
+    expect(wholeMonth('2028-02')).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
+  });
+});
+
+describe('a setting’s history', () => {
+  const first = { from: ALWAYS, days: 5 };
+  const march = { from: '2027-03-01', days: 4 };
+  const june = { from: '2027-06-01', days: 3 };
+
+  it('applies a change from its own date', () => {
+    expect(inForceOn([first, march, june], '2027-02-28')).toBe(first);
+    expect(inForceOn([first, march, june], '2027-03-01')).toBe(march);
+  });
+
+  it('drops later changes for one that holds onward', () => {
+    expect(changedOnward([first, june], march)).toEqual([first, march]);
+  });
+
+  it('keeps later changes for one that holds until the next', () => {
+    expect(changedUntilNext([first, june], march)).toEqual([first, march, june]);
+  });
+
+  it('has one change for each date', () => {
+    const corrected = { ...march, days: 2 };
+
+    expect(changedOnward([first, march], corrected)).toEqual([first, corrected]);
+    expect(changedUntilNext([first, march], corrected)).toEqual([first, corrected]);
+  });
+
+  it('is replaced by a change that always held', () => {
+    const corrected = { from: ALWAYS, days: 2 };
+
+    expect(changedUntilNext([first, march], corrected)).toEqual([corrected]);
+  });
+});

@@ -1,0 +1,122 @@
+import { aCompanyHoliday, type UserFacts } from '../../../dev/builders';
+import { aCalendar, aLedger, APRIL_6 } from '../../../test/ledgers';
+import * as holidayData from '../../data/holidays';
+import { ALWAYS } from '../dates/history';
+import { holidayList } from './holidayList';
+import { occasionOf, restsOnEstimate } from './holidayNames';
+import { plannableSpan, selectableYears } from './selectableYears';
+import { upcomingHolidays } from './upcomingHolidays';
+
+describe('upcoming holidays', () => {
+  it('are the next five, counting today', () => {
+    expect(upcomingHolidays(aCalendar(), '2027-03-29', 5).map(({ name }) => name)).toEqual([
+      'Easter Monday',
+      'Early May bank holiday',
+      'Spring bank holiday',
+      'Summer bank holiday',
+      'Christmas Day',
+    ]);
+  });
+
+  it('count a closure of several days once, and a later one of the same name again', () => {
+    const companyHolidays = [
+      aCompanyHoliday('2027-02-01', { endDate: '2027-02-03' }),
+      aCompanyHoliday('2027-02-05'),
+    ];
+
+    const holidays = upcomingHolidays(aCalendar({ companyHolidays }), '2027-01-07', 2);
+
+    expect(holidays.map(({ days }) => days.length)).toEqual([3, 1]);
+  });
+
+  it('tag a date that is yet to be decreed as an estimate', () => {
+    expect(upcomingHolidays(aCalendar({ countryCode: 'CN' }), '2027-10-07', 2)).toMatchObject([
+      { name: 'Bridge day', isEstimate: false },
+      { name: "New Year's Day", isEstimate: true },
+    ]);
+  });
+});
+
+describe('a year’s list of holidays', () => {
+  function listOf(facts: UserFacts) {
+    const { accountOn, calendar } = aLedger(facts);
+    return holidayList(accountOn('2027-01-07').year, calendar, facts.companyHolidays ?? []);
+  }
+
+  it('puts the repeat of a company holiday among the public ones by date', () => {
+    const companyHolidays = [aCompanyHoliday('2026-02-10', { repeatsYearly: true })];
+
+    const dates = listOf({ companyHolidays }).map(({ date }) => date);
+
+    expect(dates.slice(0, 3)).toEqual(['2027-01-01', '2027-02-10', '2027-03-26']);
+  });
+
+  it('has one row for a holiday and its observed day', () => {
+    expect(listOf({}).at(-1)).toMatchObject({
+      publicDays: [{ date: '2027-12-26' }, { date: '2027-12-28' }],
+    });
+  });
+
+  it('keeps a holiday that the user works, so that it can be switched back', () => {
+    const holidaySwitches = [{ from: ALWAYS, countryCode: 'GB', key: 'good-friday', worked: true }];
+
+    expect(listOf({ profile: { holidaySwitches } })).toEqual(listOf({}));
+  });
+});
+
+it.each([
+  ['GB', '2027-03-26', '2027-03-26', 'Easter'],
+  ['US', '2027-12-24', '2028-01-02', 'Christmas'],
+  ['US', '2027-12-30', '2028-01-02', 'New Year'],
+  ['US', '2027-06-17', '2027-06-20', 'Juneteenth'],
+  ['US', '2027-11-11', '2027-11-25', 'Veterans Day'],
+  ['US', '2027-08-02', '2027-08-06', undefined],
+])('names the occasion in %s from %s to %s %p', (countryCode, startDate, endDate, name) => {
+  expect(occasionOf(aCalendar({ countryCode }).daysIn({ startDate, endDate }))).toBe(name);
+});
+
+it('says that a break rests on an estimate when one of its days does', () => {
+  const span = { startDate: '2028-01-22', endDate: '2028-01-25' };
+
+  expect(restsOnEstimate(aCalendar({ countryCode: 'CN' }).daysIn(span))).toBe(true);
+});
+
+describe('selectable years', () => {
+  function yearsOn(today: string, facts: UserFacts = {}) {
+    const { profile, calendar } = aLedger(facts);
+    return selectableYears(profile, calendar, holidayData, today).map(({ name }) => name);
+  }
+
+  it('are those with holiday data', () => {
+    expect(yearsOn('2027-01-07')).toEqual(['2025', '2026', '2027', '2028', '2029', '2030']);
+  });
+
+  it('leave out a leave year that the data covers in part', () => {
+    const years = yearsOn('2027-01-07', { yearStart: APRIL_6 });
+
+    expect(years).toEqual(['2025/26', '2026/27', '2027/28', '2028/29', '2029/30']);
+  });
+
+  it('include the current year when today is past the data', () => {
+    expect(yearsOn('2032-06-01').slice(-2)).toEqual(['2030', '2032']);
+  });
+
+  it('leave out a leave year with any days in a country whose data has run out', () => {
+    // Sri Lanka has no holidays for 2028.
+    const workplaces = [
+      { from: ALWAYS, countryCode: 'LK' },
+      { from: '2028-01-02', countryCode: 'US' },
+    ];
+
+    const years = yearsOn('2027-01-07', { yearStart: APRIL_6, profile: { workplaces } });
+
+    expect(years).toEqual(['2025/26', '2026/27', '2028/29', '2029/30']);
+  });
+});
+
+it.each([
+  ['2029-06-01', '2030-12-31'],
+  ['2030-06-01', '2030-12-31'],
+])('plans into next year only if it has holidays: from %s to %s', (startDate, endDate) => {
+  expect(plannableSpan(aLedger(), startDate)).toEqual({ startDate, endDate });
+});

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -33,13 +35,22 @@ function phoneProject(platform, testMatch) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.ts', '<rootDir>/test/failOnWarnings.ts'],
     testMatch,
-    transform: { [COMPILED_CODE]: '<rootDir>/test/compiledCodeTransformer.js' },
+    transform: {
+      [COMPILED_CODE]: '<rootDir>/test/compiledCodeTransformer.js',
+      // Naming the engine gives the code that a phone runs, which is also quicker to make.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+    },
     transformIgnorePatterns,
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'node',

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { aUser } from '../../dev/builders';
 import { launch, openTab, relaunch, settle, tap, type } from '../app';
-import { aPhone } from '../fakes/phone';
 import { rowsOnTrips, spoken } from '../steps';
 
 const listedPlaces = () => spoken(/^(Save|Unsave) /).map(label => label.replace(/^\w+ /, ''));

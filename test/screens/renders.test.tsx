@@ -16,8 +16,8 @@ import { openSetting, rowsOnTrips, spoken, tapDay } from '../steps';
 const listedPlaces = () => spoken(/^Save /).map(label => label.replace('Save ', ''));
 
 describe('the Months view', () => {
-  async function monthsRedrawnByTapOn(date: string) {
-    const renders = await rendersOf(MonthCard, () => tapDay(date));
+  async function monthsRedrawnBy(action: () => Promise<void>) {
+    const renders = await rendersOf(MonthCard, action);
     return renders.map(({ month }) => month);
   }
 
@@ -36,13 +36,20 @@ describe('the Months view', () => {
   });
 
   it('redraws only the month of a first tap', async () => {
-    expect(await monthsRedrawnByTapOn('2027-01-25')).toEqual(['2027-01']);
+    expect(await monthsRedrawnBy(() => tapDay('2027-01-25'))).toEqual(['2027-01']);
   });
 
   it('redraws only the two months of a span that crosses between them', async () => {
     await tapDay('2027-01-25');
 
-    expect(await monthsRedrawnByTapOn('2027-02-02')).toEqual(['2027-01', '2027-02']);
+    expect(await monthsRedrawnBy(() => tapDay('2027-02-02'))).toEqual(['2027-01', '2027-02']);
+  });
+
+  it('leaves January alone when a span’s end moves within February', async () => {
+    await tapDay('2027-01-25');
+    await tapDay('2027-02-02');
+
+    expect(await monthsRedrawnBy(() => tap('Add a day at the end'))).toEqual(['2027-02']);
   });
 });
 

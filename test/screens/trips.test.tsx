@@ -70,6 +70,10 @@ describe('a saved trip’s form', () => {
     expect(await rowsOnTrips()).toEqual(['Ski week, 1–5 Feb, 5 days']);
   });
 
+  it('names its switch in the prop that a phone’s screen reader reads', () => {
+    expect(screen.getByLabelText('Counts as leave')).toHaveProp('accessibilityLabel');
+  });
+
   it('gives back the days of a trip that no longer counts as leave', async () => {
     await setSwitch('Counts as leave', false);
     await tap('Save');
@@ -152,6 +156,7 @@ describe('the Calendar’s cost sheet', () => {
   it('saves once on a double tap', async () => {
     await doubleTap('Add trip');
 
+    expect(screen.getByRole('status')).toHaveTextContent('Easter added');
     expect(await rowsOnTrips()).toEqual(['Easter, 25–26 Mar, 1 day']);
   });
 

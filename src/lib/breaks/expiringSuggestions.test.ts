@@ -1,5 +1,6 @@
 import type { UserFacts } from '../../../dev/builders';
 import { aLaunch, aLedger, APRIL_6, words } from '../../../test/ledgers';
+import { overlaps } from '../dates/spans';
 import { type BreakCard, suggestBreaks } from './suggestions';
 
 const cardsOn = (today: string, facts: UserFacts) => suggestBreaks(aLedger(facts), today).cards;
@@ -77,6 +78,22 @@ describe('breaks that use expiring days', () => {
     const cards = cardsOn('2027-01-07', { carryOverDays: 5, carryOverExpiry: '2027-02-06' });
 
     expect(datesOf(cards).slice(0, 2)).toEqual(['16–24 Jan', '30 Jan – 7 Feb']);
+  });
+
+  it('offer longer ordinary breaks around the same dates', () => {
+    const cards = cardsOn('2027-01-07', { carryOverDays: 3, carryOverExpiry: '2027-02-06' });
+
+    const strays = cards
+      .slice(0, 3)
+      .flatMap(({ best, options }) => options.filter(offer => !overlaps(offer.break, best.break)));
+
+    expect(strays).toEqual([]);
+  });
+
+  it('are not made up when only a weekend is left before the expiry', () => {
+    const cards = cardsOn('2027-02-05', { carryOverDays: 3, carryOverExpiry: '2027-02-07' });
+
+    expect(cards.filter(card => card.holidays.length === 0)).toEqual([]);
   });
 
   it('are all around holidays when one falls before the expiry', () => {

@@ -32,6 +32,12 @@ describe('cards', () => {
     ]);
   });
 
+  it('join holidays that only a weekend parts', () => {
+    const [easter] = cardsOn('2027-01-07');
+
+    expect(easter.holidays.map(day => day.date)).toEqual(['2027-03-26', '2027-03-29']);
+  });
+
   it('put the longer of two equal scores first', () => {
     const companyHolidays = [
       aCompanyHoliday('2027-02-12', { portion: 'half' }),

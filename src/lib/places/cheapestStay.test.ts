@@ -35,7 +35,8 @@ it('looks no further than 12 months, though next April holds Easter', () => {
   expect(stayIn([4])).toBe('1–5 Apr 2027');
 });
 
-it('passes over cheaper dates that this year can’t pay for', () => {
+it('passes over cheaper dates only when this year can’t pay for them', () => {
+  expect(stayIn([12, 2], { alreadyUsedDays: 24 }, '2027-06-01')).toBe('24–28 Dec 2027');
   expect(stayIn([12, 2], { alreadyUsedDays: 25 }, '2027-06-01')).toBe('2–6 Feb 2028');
 });
 

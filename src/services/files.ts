@@ -4,8 +4,8 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Offers a JSON file through the share sheet. Resolves false when the user backs out. */
-  save(fileName: string, text: string): Promise<boolean>;
+  /** Offers a JSON file through the share sheet. */
+  save(fileName: string, text: string): Promise<void>;
   /** Resolves undefined when the user backs out. */
   pick(): Promise<PickedFile | undefined>;
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { addDays } from '../../src/lib/dates/dates';
 import { datesIn } from '../../src/lib/dates/spans';
 import { yearAfter } from '../../src/lib/leave/leaveYear';
 import { selectLeaveYear } from '../../src/store/selectors/leave';
@@ -25,7 +26,7 @@ it('keeps every balance through a backup and a restore on a new phone', async ()
   await fc.assert(property, { seed: SEED, numRuns: 30 });
 });
 
-it('gives the widgets, for each day to the end of next year, what Home shows that day', async () => {
+it('gives the widgets, from yesterday to the end of next year, what Home shows that day', async () => {
   const property = fc.asyncProperty(anyUser, anyToday, async (user, today) => {
     const { phone, store } = await start(user, aPhone({ today }));
     await store.dispatch(purchase('widgets'));
@@ -33,7 +34,10 @@ it('gives the widgets, for each day to the end of next year, what Home shows tha
 
     const state = store.getState();
     const homeOn = date => selectSummary({ ...state, runtime: { ...state.runtime, today: date } });
-    const dates = datesIn({ startDate: today, endDate: yearAfter(selectLeaveYear(state)).endDate });
+    const dates = datesIn({
+      startDate: addDays(today, -1),
+      endDate: yearAfter(selectLeaveYear(state)).endDate,
+    });
 
     expect(Object.entries(phone.widgetTimeline.days)).toEqual(
       dates.map(date => [date, homeOn(date)]),

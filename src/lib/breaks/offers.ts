@@ -1,6 +1,5 @@
 import { ascending } from '../collections';
 import type { IsoDate } from '../dates/dates';
-import { overlaps } from '../dates/spans';
 import { yearEndExpiry } from '../leave/expiry';
 import { yearAfter } from '../leave/leaveYear';
 import type { Ledger } from '../leave/ledger';
@@ -18,14 +17,16 @@ export interface Offer {
 /** Keeps the breaks that would save, each priced against the leave years that hold it. */
 export function affordable(breaks: Break[], ledger: Ledger, today: IsoDate): Offer[] {
   const thisYear = ledger.accountOn(today);
-  const accounts = [thisYear, ledger.accountFor(yearAfter(thisYear.year))];
+  const nextYear = yearAfter(thisYear.year);
+  // A break at the very end of next year runs into the year after.
+  const accounts = [thisYear.year, nextYear, yearAfter(nextYear)].map(ledger.accountFor);
   const yearEnd = yearEndExpiry(ledger, today);
 
   function offerFor(found: Break): Offer | undefined {
     let rescued: Expiry | undefined;
     for (const account of accounts) {
-      if (!overlaps(account.year, found)) {
-        continue;
+      if (found.endDate < account.year.startDate) {
+        break;
       }
       const payment = paymentFrom(account, span => breakCostIn(found, span, ledger.calendar));
       if (payment.drawn > drawLimit(account)) {

@@ -3,6 +3,7 @@ import { addDays, addYears, type IsoDate, monthNumberOf } from '../dates/dates';
 import { nearestIn, overlaps } from '../dates/spans';
 import { balanceOn } from '../leave/balance';
 import { expiryWarning, yearEndExpiry } from '../leave/expiry';
+import { leaveYearOf } from '../leave/leaveYear';
 import type { Ledger } from '../leave/ledger';
 import { plannableSpan } from '../leave/selectableYears';
 import type { Day } from '../leave/workCalendar';
@@ -86,8 +87,10 @@ function ordinaryCards(offers: Offer[]): BreakCard[] {
 export function suggestBreaks(ledger: Ledger, today: IsoDate): Suggestions {
   const plannable = plannableSpan(ledger, today);
   const isSpent = balanceOn(ledger.accountOn(today), today).remaining < 1;
-  const horizon = isSpent ? plannable.endDate : addYears(today, 1);
-  const span = { ...plannable, endDate: nearestIn(plannable, addDays(horizon, MAX_BREAK_DAYS)) };
+  const horizon = isSpent ? plannable.endDate : nearestIn(plannable, addYears(today, 1));
+  const reach = addDays(horizon, MAX_BREAK_DAYS);
+  const isReachKnown = ledger.calendar.hasHolidayData(leaveYearOf(reach, ledger.profile));
+  const span = { startDate: today, endDate: isReachKnown ? reach : plannable.endDate };
   const breaks = findBreaks(ledger, span);
 
   const warning = expiryWarning(ledger, today);

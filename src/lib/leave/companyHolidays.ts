@@ -23,9 +23,37 @@ export function companyHolidaysIn(holidays: CompanyHoliday[], span: DateSpan): C
     .filter(holiday => overlaps(holiday, span));
 }
 
-/** Removes a holiday from a date onward. Its repeats before that date stay. */
-export function stoppedOn(holidays: CompanyHoliday[], id: string, date: IsoDate): CompanyHoliday[] {
-  return holidays
-    .filter(holiday => holiday.id !== id || holiday.startDate < date)
-    .map(holiday => (holiday.id === id ? { ...holiday, stopsOn: date } : holiday));
+export function seriesOf({ id, seriesId }: CompanyHoliday): string {
+  return seriesId ?? id;
+}
+
+/** Removes every version of a holiday from a date onward. Its repeats before that date stay. */
+export function stoppedOn(
+  holidays: CompanyHoliday[],
+  seriesId: string,
+  date: IsoDate,
+): CompanyHoliday[] {
+  return holidays.flatMap(holiday => {
+    const hasStopped = holiday.stopsOn !== undefined && holiday.stopsOn < date;
+    if (seriesOf(holiday) !== seriesId || hasStopped) {
+      return [holiday];
+    }
+    return holiday.startDate < date ? [{ ...holiday, stopsOn: date }] : [];
+  });
+}
+
+/**
+ * Puts `edited` in place of a holiday from one of its repeats onward. If the holiday was to stop,
+ * it keeps as many repeats as it had left, wherever its dates move.
+ */
+export function editedFrom(
+  holidays: CompanyHoliday[],
+  repeat: CompanyHoliday,
+  edited: CompanyHoliday,
+): CompanyHoliday[] {
+  const seriesId = seriesOf(repeat);
+  const lastStop = holidays.findLast(holiday => seriesOf(holiday) === seriesId)?.stopsOn;
+  const stopsOn =
+    lastStop && addYears(edited.startDate, yearOf(lastStop) - yearOf(repeat.startDate));
+  return [...stoppedOn(holidays, seriesId, repeat.startDate), { ...edited, seriesId, stopsOn }];
 }

@@ -7,7 +7,7 @@ import { dateSchema, daysSchema, idSchema, listOf, nameSchema, weekdaysSchema } 
 const A_COMMON_YEAR = 2027;
 
 /** The last day of a month on which a leave year may start, which rules out 29 February. */
-export function lastStartDayOf(month: number): number {
+function lastStartDayOf(month: number): number {
   return datesOfMonth(monthOf(isoDate(A_COMMON_YEAR, month, 1))).length;
 }
 

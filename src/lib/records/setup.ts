@@ -22,11 +22,11 @@ export const setupProgressSchema = z.object({
     countryCode: z.string().optional(),
     regionCode: z.string().optional(),
     workingWeekdays: z.array(z.number()),
-    yearStart: dateSchema,
+    yearStart: z.iso.date(),
     allowanceDays: z.string(),
     alreadyUsedDays: z.string(),
     carryOverDays: z.string(),
-    carryOverExpiry: dateSchema.optional(),
+    carryOverExpiry: z.iso.date().optional(),
     homeAirport: z.string().optional(),
   }),
 });

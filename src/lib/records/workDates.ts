@@ -15,6 +15,8 @@ export const companyHolidaySchema = labelledSpanSchema
     repeatsYearly: z.boolean(),
     /** No repeat starts on or after this date. */
     stopsOn: dateSchema.optional(),
+    /** For a yearly holiday that was changed from some year on, the id of its first version. */
+    seriesId: idSchema.optional(),
   })
   .superRefine(soundSpan())
   .refine(

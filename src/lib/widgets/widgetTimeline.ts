@@ -12,6 +12,6 @@ export interface WidgetDay {
 export interface WidgetTimeline {
   version: 1;
   unlocked: boolean;
-  /** From today to the end of the next leave year. Empty while the widgets are locked. */
+  /** From yesterday to the end of the next leave year. Empty while the widgets are locked. */
   days: Record<IsoDate, WidgetDay>;
 }

@@ -15,9 +15,7 @@ export const files: Files = {
     file.create({ overwrite: true });
     file.write(text);
 
-    // Many Android apps take the file and still report no success.
-    const { success } = await Share.open({ url: file.uri, type: JSON_TYPE, failOnCancel: false });
-    return success;
+    await Share.open({ url: file.uri, type: JSON_TYPE, failOnCancel: false });
   },
 
   async pick() {

@@ -63,7 +63,7 @@ it('reaches a year further once a new leave year begins', async () => {
   await settle();
 
   const dates = Object.keys(app.phone.widgetTimeline.days);
-  expect([dates.at(0), dates.at(-1)]).toEqual(['2028-01-01', '2029-12-31']);
+  expect([dates.at(0), dates.at(-1)]).toEqual(['2027-12-31', '2029-12-31']);
 });
 
 it('leaves the widgets alone while the stored data is unreadable', async () => {

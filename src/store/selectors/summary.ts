@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { IsoDate } from '../../lib/dates/dates';
+import { addDays, type IsoDate } from '../../lib/dates/dates';
 import { dateWordsFor } from '../../lib/dates/dateWords';
 import { datesIn } from '../../lib/dates/spans';
 import { balanceOn } from '../../lib/leave/balance';
@@ -12,11 +12,14 @@ import { selectEntitlement, selectSetupComplete } from './app';
 import { conventionsOn, selectLeaveYear, selectLedger, selectToday, selectTrips } from './leave';
 import { selectTripImageKey } from './places';
 
-const selectTripsToCome = createSelector([selectTrips, selectToday], (trips, today) =>
-  trips.filter(({ endDate }) => endDate >= today),
+/** Flying west can bring yesterday back, so the widgets need it too. */
+const selectYesterday = createSelector([selectToday], today => addDays(today, -1));
+
+const selectTripsToCome = createSelector([selectTrips, selectYesterday], (trips, yesterday) =>
+  trips.filter(({ endDate }) => endDate >= yesterday),
 );
 
-/** The ring and the postcard as they stand today or on any later date. */
+/** The ring and the postcard as they stand on any date from yesterday on. */
 const selectSummaryOn = createSelector(
   [selectLedger, selectTripsToCome, selectTripImageKey],
   (ledger, trips, imageKeyOf) =>
@@ -48,7 +51,7 @@ export function selectWidgetTimeline(state: RootState): WidgetTimeline {
   }
   const summaryOn = selectSummaryOn(state);
   const { endDate } = yearAfter(selectLeaveYear(state));
-  const dates = datesIn({ startDate: selectToday(state), endDate });
+  const dates = datesIn({ startDate: selectYesterday(state), endDate });
   return {
     version: 1,
     unlocked,

@@ -51,6 +51,15 @@ describe('a holiday on 24 December of every year from 2027', () => {
     expect(await storedDates(phone)).toEqual(['2027-12-24', '2028-12-24']);
   });
 
+  it('takes a later change with it when it is deleted', async () => {
+    const { phone, store } = await start(USER);
+    await move(store, '2029-12-24', '2029-12-22');
+
+    await remove(store, '2028-12-24');
+
+    expect(await storedDates(phone)).toEqual(['2027-12-24']);
+  });
+
   it('leaves no record when its first year is deleted', async () => {
     const { store } = await start(USER);
 

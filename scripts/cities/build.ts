@@ -25,6 +25,17 @@ function groupByCity(airports: ServedAirport[]): ServedAirport[][] {
   return [...cities.values()].map(city => city.sort((a, b) => rankInCity(a) - rankInCity(b)));
 }
 
+/** Lifts a country's gateway just above its biggest city, since Setup offers the first. */
+function withGatewaysFirst(airports: ServedAirport[]): ServedAirport[] {
+  return airports.map(airport => {
+    if (!table.countryGateways.includes(airport.code)) {
+      return airport;
+    }
+    const sameCountry = airports.filter(other => other.countryCode === airport.countryCode);
+    return { ...airport, weight: Math.max(...sameCountry.map(({ weight }) => weight)) + 1 };
+  });
+}
+
 function rowsOf(cityAirports: ServedAirport[]): AirportRow[] {
   const otherNames = cityAirports.flatMap(({ code }) => table.otherNames[code] ?? []);
   return cityAirports.map(({ code, city, countryCode, name, lat, lon }) => {
@@ -48,7 +59,8 @@ async function build(listPath: string | undefined): Promise<void> {
     throw new Error('Pass the path of the OurAirports airports.csv. See docs/data.md.');
   }
   const airports = servedAirports(listPath, (await json(process.stdin)) as Exported);
-  writeJsonList('src/data/cities/airports.json', groupByCity(airports).flatMap(rowsOf));
+  const cities = groupByCity(withGatewaysFirst(airports));
+  writeJsonList('src/data/cities/airports.json', cities.flatMap(rowsOf));
 }
 
 build(process.argv[2]);

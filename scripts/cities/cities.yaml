@@ -284,3 +284,6 @@ otherNames:
   VIE: [Wien]
   WAW: [Warszawa]
   ZRH: [Zuerich]
+
+# The airport that most of a country flies from, where city populations would put another first.
+countryGateways: [AMS, KHI, LCA, MNL, RUH, VVI]

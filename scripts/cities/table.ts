@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 const tableSchema = z.strictObject({
   leadingAirports: z.array(z.array(z.string())),
+  countryGateways: z.array(z.string()),
   leftOut: z.array(z.string()),
   countryCodes: z.record(z.string(), z.string()),
   cityNames: z.record(z.string(), z.string()),

@@ -9,6 +9,7 @@ import { SAMPLE_USERS } from './sampleUsers';
 import { storeRecords } from './storeRecords';
 
 const FONTS = {
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
   [typefaces.regular]: require('../assets/fonts/BricolageGrotesque-Regular.ttf'),
   [typefaces.semiBold]: require('../assets/fonts/BricolageGrotesque-SemiBold.ttf'),
   [typefaces.bold]: require('../assets/fonts/BricolageGrotesque-Bold.ttf'),

@@ -46,7 +46,7 @@ function seldom<Item>(item: fc.Arbitrary<Item>): fc.Arbitrary<Item[]> {
 
 export const anyToday = anyDate('2027-01-01', 365);
 
-export const anyWorkplace = fc.constantFrom(
+const anyWorkplace = fc.constantFrom(
   { countryCode: 'GB', regionCode: 'ENG' },
   { countryCode: 'GB', regionCode: 'SCT' },
   { countryCode: 'DE', regionCode: 'BY' },
@@ -58,7 +58,7 @@ export const anyWorkplace = fc.constantFrom(
   { countryCode: 'TR' },
 );
 
-export const anyWeek = fc.oneof(
+const anyWeek = fc.oneof(
   fc.constant<number[]>([1, 2, 3, 4, 5]),
   fc.constantFrom<number[]>([0, 1, 2, 3, 4], [1, 2, 3], [1, 2, 3, 4, 5, 6]),
   fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),

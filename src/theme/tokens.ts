@@ -21,6 +21,8 @@ const light = {
   error: '#b3261e',
   errorTint: '#fce9e7',
   scrim: '#0b0f0d80',
+  /** Outlines what floats, where a shadow can't be seen. */
+  rim: '#ffffff',
   clear: 'transparent',
 };
 
@@ -44,6 +46,7 @@ const dark: Colors = {
   error: '#ff8a80',
   errorTint: '#3d201e',
   scrim: '#000000a6',
+  rim: '#3a4247',
 };
 
 export const schemes = { light, dark };

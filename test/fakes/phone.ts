@@ -27,7 +27,6 @@ export function aPhone({ today = '2027-01-07', country = 'GB', allowsCalendar = 
     files: {
       async save(name: string, text: string) {
         phone.savedFile = { name, text };
-        return true;
       },
       async pick() {
         const text = phone.fileToPick;

@@ -24,7 +24,7 @@ describe('Where to go on a break', () => {
     const [place] = listedPlaces();
 
     await tap(new RegExp(`^${place}, `));
-    await tap('Plan trip · 20–29 Mar');
+    await tap('Plan trip');
     await tap('Add trip');
 
     expect(await rowsOnTrips()).toEqual([`${place}, 20–29 Mar, 4 days`]);

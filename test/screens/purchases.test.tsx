@@ -7,7 +7,7 @@ const UNREACHABLE = 'Couldn’t reach the store. Check your connection and try a
 const UNPAID_OUTCOMES = [
   ['pending', 'Waiting for approval. It will go through by itself once approved.'],
   ['cancelled', 'Cancelled. You have not been charged.'],
-  ['refused', 'The store refused the purchase. You have not been charged.'],
+  ['refused', 'The store refused the purchase.'],
   ['unreachable', UNREACHABLE],
 ];
 

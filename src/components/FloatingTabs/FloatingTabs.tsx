@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timings } from '../../animations/timings';
 import { useEased } from '../../animations/useEased';
+import { useColors } from '../../theme/ThemeProvider';
 import { corners, shadows, sizes, space } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -19,10 +20,11 @@ interface TabProps {
 
 /** The pill of tabs that floats over the page. The active one widens to show its label. */
 export function FloatingTabs({ tabs }: { tabs: TabProps[] }): ReactNode {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.place, { bottom: insets.bottom + space.md }]}>
-      <Surface role="tablist" fill="card" style={styles.bar}>
+      <Surface role="tablist" fill="card" style={[styles.bar, { borderColor: colors.rim }]}>
         {tabs.map(tab => (
           <Tab key={tab.label} {...tab} />
         ))}
@@ -67,7 +69,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 328,
     height: sizes.tabBar,
-    padding: 7,
+    padding: 6,
+    borderWidth: 1,
     borderRadius: corners.pill,
     ...shadows.high,
   },

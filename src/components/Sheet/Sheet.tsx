@@ -27,11 +27,14 @@ export function Sheet({ title, caption, onClose, children }: SheetProps): ReactN
   const risen = useEased(1, timings.sheet);
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - risen.get()) * RISE }] }));
   useAnnouncement(caption && `${title}, ${caption}`);
+  const surface = {
+    backgroundColor: colors.card,
+    borderColor: colors.rim,
+    paddingBottom: insets.bottom,
+  };
   const close = <RoundButton icon="close" label="Close" tone="sunken" onPress={onClose} />;
   return (
-    <Animated.View
-      onAccessibilityEscape={onClose}
-      style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }, rise]}>
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, surface, rise]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <PageHeader title={title} caption={caption} action={close} />
         {children}
@@ -57,6 +60,8 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1, minHeight: '12%' },
   sheet: {
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
     ...shadows.high,

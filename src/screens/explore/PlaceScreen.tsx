@@ -53,15 +53,20 @@ export function PlaceScreen({ navigation, route }: RootScreenProps<'Place'>): Re
   };
 
   const footer = (
-    <Inline>
-      {estimate && (
-        <PillButton label="Flights" tone="accent" onPress={() => openFlights(place, idea)} />
+    <>
+      {idea && (
+        <AppText
+          variant="caption"
+          color="text"
+          centred>{`your dates: ${words.spanFrom(today, idea)}`}</AppText>
       )}
-      <PillButton
-        label={idea ? `Plan trip · ${words.span(idea)}` : 'Plan trip'}
-        onPress={planTrip}
-      />
-    </Inline>
+      <Inline>
+        {estimate && (
+          <PillButton label="Flights" tone="accent" onPress={() => openFlights(place, idea)} />
+        )}
+        <PillButton label="Plan trip" onPress={planTrip} />
+      </Inline>
+    </>
   );
 
   return (

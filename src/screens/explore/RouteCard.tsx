@@ -19,7 +19,7 @@ export function RouteCard({ place, home, estimate }: RouteCardProps): ReactNode 
   const journey = estimate
     ? [
         { value: `~${durationWords(estimate.flightMinutes)}`, label: 'if non-stop' },
-        { value: fareWords(estimate), label: 'rough return' },
+        { value: fareWords(estimate), label: 'rough fare' },
       ]
     : [{ value: 'No flight needed', label: `from ${home.name}` }];
   return (
@@ -30,7 +30,7 @@ export function RouteCard({ place, home, estimate }: RouteCardProps): ReactNode 
       />
       {estimate && (
         <AppText variant="caption" centred>
-          {`${home.name} (${home.airport}) to ${place.airport}`}
+          {`${home.name} (${home.airport}) to ${place.airport} · return fare`}
         </AppText>
       )}
     </Panel>

@@ -5,6 +5,7 @@ import { Inline } from '../../components/Inline';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import type { IsoDate } from '../../lib/dates/dates';
 import { remainingWords } from '../../lib/leave/balance';
 import { type CarryOverQuestion, offeredCarryOver } from '../../lib/leave/carryOver';
 import { yearBefore } from '../../lib/leave/leaveYear';
@@ -16,13 +17,17 @@ import { acceptCarryOverOffer, declineCarryOverOffer } from '../../store/thunks/
 
 type Wording = Record<'title' | 'text' | 'accept' | 'decline', string>;
 
-function wordingFor(
-  { kind, year, remainder }: CarryOverQuestion,
-  { ledger, words }: QuoteContext,
-): Wording {
+function expiryClause(expiry: IsoDate, { today, words }: QuoteContext): string {
+  return expiry < today
+    ? `. They could pay only for leave taken by ${words.day(expiry)}`
+    : `, to use by ${words.day(expiry)}`;
+}
+
+function wordingFor({ kind, year, remainder }: CarryOverQuestion, context: QuoteContext): Wording {
+  const { ledger } = context;
   const { carryOverDays, carryOverExpiry } = offeredCarryOver(ledger, year);
   const lastYear = `${yearBefore(year).name} closes with ${remainingWords(remainder)}`;
-  const useBy = carryOverExpiry ? `, to use by ${words.day(carryOverExpiry)}` : '';
+  const useBy = carryOverExpiry ? expiryClause(carryOverExpiry, context) : '';
   switch (kind) {
     case 'carry':
       return {

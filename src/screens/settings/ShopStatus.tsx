@@ -7,7 +7,7 @@ import type { Shop, ShopOutcome } from './useShop';
 const MESSAGES: Record<Exclude<ShopOutcome, 'purchased'>, string> = {
   pending: 'Waiting for approval. It will go through by itself once approved.',
   cancelled: 'Cancelled. You have not been charged.',
-  refused: 'The store refused the purchase. You have not been charged.',
+  refused: 'The store refused the purchase.',
   unreachable: 'Couldn’t reach the store. Check your connection and try again.',
   restored: 'Purchase restored. Your widgets are unlocked.',
   notOwned: 'The store has no widget purchase for this account.',

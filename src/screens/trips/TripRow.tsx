@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Badge } from '../../components/Badge';
@@ -24,8 +24,16 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
   const { ledger, today, words } = useAppSelector(selectQuoteContext);
   const imageKeyOf = useAppSelector(selectTripImageKey);
   const swipeable = useRef<SwipeableMethods>(null);
+  // The end of a swipe is not a tap. This holds an id because the list reuses rows.
+  const [swipedId, setSwipedId] = useState<string>();
   const cost = trip.countsAsLeave ? countOf(tripCost(trip, ledger.calendar), 'day') : 'not leave';
   const dates = words.spanFrom(today, trip);
+
+  function open(): void {
+    if (swipedId !== trip.id) {
+      navigation.navigate('Trip', { tripId: trip.id });
+    }
+  }
 
   async function askToDelete(): Promise<void> {
     await deleteTrip(trip);
@@ -37,6 +45,8 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
       key={trip.id}
       ref={swipeable}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => setSwipedId(trip.id)}
+      onSwipeableClose={() => setSwipedId(undefined)}
       onSwipeableOpen={askToDelete}>
       <Panel flush style={styles.card}>
         <Row
@@ -44,7 +54,7 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
           title={trip.name}
           caption={dates}
           trailing={<Badge label={cost} tone={trip.countsAsLeave ? 'accent' : 'sunken'} />}
-          onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
+          onPress={open}
           aria-label={`${trip.name}, ${dates}, ${cost}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={askToDelete}

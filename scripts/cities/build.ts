@@ -38,7 +38,7 @@ function withGatewaysFirst(airports: ServedAirport[]): ServedAirport[] {
 
 function rowsOf(cityAirports: ServedAirport[]): AirportRow[] {
   const otherNames = cityAirports.flatMap(({ code }) => table.otherNames[code] ?? []);
-  return cityAirports.map(({ code, city, countryCode, name, lat, lon }) => {
+  return cityAirports.map(({ code, city, countryCode, name, lat, lon, regionCode }) => {
     const names = [...new Set([city, ...otherNames].map(fold))];
     const words = new Set(fold(`${names.join(' ')} ${name} ${code}`).split(' '));
     return [
@@ -50,6 +50,7 @@ function rowsOf(cityAirports: ServedAirport[]): AirportRow[] {
       Number(lon.toFixed(2)),
       `|${names.join('|')}|`,
       ` ${[...words].join(' ')}`,
+      regionCode,
     ];
   });
 }

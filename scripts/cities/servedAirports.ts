@@ -15,6 +15,7 @@ export interface ServedAirport extends Position {
   code: string;
   name: string;
   city: string;
+  regionCode: string;
   /** Shared by the airports of one city, but not by two cities of the same name. */
   cityId: string;
   /** Higher for a bigger city and a bigger airport. */
@@ -28,6 +29,7 @@ interface Listing {
   name: string;
   municipality: string;
   iso_country: string;
+  iso_region: string;
   latitude_deg: string;
   longitude_deg: string;
   scheduled_service?: string;
@@ -71,6 +73,7 @@ function withCity(listing: Listing, { cityByAirport, towns }: Exported): ServedA
     code,
     name: shortAirportName(name),
     city,
+    regionCode: listing.iso_region.slice(`${listing.iso_country}-`.length),
     cityId: `${city} ${town?.lat ?? position.lat}`,
     weight: (town?.population || VILLAGE_POPULATION) * WEIGHT_BY_TYPE[listing.type],
   };

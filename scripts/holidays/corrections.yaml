@@ -422,3 +422,8 @@
     Pentecost Monday: Whit Monday
     Universal Fraternisation Day: New Year's Day
     Worker's Day: Labour Day
+
+- for: [US-CA, US-FL, US-NY, US-WI]
+  why: Susan B. Anthony Day is a commemoration, so it is not counted as a closure.
+  source: https://en.wikipedia.org/wiki/Susan_B._Anthony_Day
+  remove: [Susan B. Anthony Day]

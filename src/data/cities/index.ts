@@ -24,12 +24,14 @@ export type AirportRow = [
   names: string,
   /** Every folded word that finds the airport, each after a space. */
   words: string,
+  regionCode: string,
 ];
 
 interface Entry {
   city: HomeCity;
   names: string;
   words: string;
+  regionCode: string;
 }
 
 const MAX_RESULTS = 30;
@@ -40,10 +42,11 @@ function entries(): Entry[] {
   if (!loadedEntries) {
     const rows: AirportRow[] = require('./airports.json');
     loadedEntries = rows.map(
-      ([airport, name, countryCode, airportName, lat, lon, names, words]) => ({
+      ([airport, name, countryCode, airportName, lat, lon, names, words, regionCode]) => ({
         city: { id: airport, name, countryCode, airport, airportName, lat, lon },
         names,
         words,
+        regionCode,
       }),
     );
   }
@@ -95,6 +98,14 @@ export function searchHomeCities(query: string, preferredCountryCode?: string): 
     firstCities(countryFirst(group, preferredCountryCode)),
   );
   return [...new Set(ranked)].slice(0, MAX_RESULTS);
+}
+
+/** The leading airport of a country, or of one of its regions. */
+export function mainCityOf(countryCode?: string, regionCode?: string): HomeCity | undefined {
+  return entries().find(
+    entry =>
+      entry.city.countryCode === countryCode && (!regionCode || entry.regionCode === regionCode),
+  )?.city;
 }
 
 export function homeCityByAirport(iata: string): HomeCity | undefined {

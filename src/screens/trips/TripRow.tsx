@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Badge } from '../../components/Badge';
@@ -24,16 +24,8 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
   const { ledger, today, words } = useAppSelector(selectQuoteContext);
   const imageKeyOf = useAppSelector(selectTripImageKey);
   const swipeable = useRef<SwipeableMethods>(null);
-  // The end of a swipe is not a tap. This holds an id because the list reuses rows.
-  const [swipedId, setSwipedId] = useState<string>();
   const cost = trip.countsAsLeave ? countOf(tripCost(trip, ledger.calendar), 'day') : 'not leave';
   const dates = words.spanFrom(today, trip);
-
-  function open(): void {
-    if (swipedId !== trip.id) {
-      navigation.navigate('Trip', { tripId: trip.id });
-    }
-  }
 
   async function askToDelete(): Promise<void> {
     await deleteTrip(trip);
@@ -45,8 +37,6 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
       key={trip.id}
       ref={swipeable}
       renderRightActions={renderBin}
-      onSwipeableOpenStartDrag={() => setSwipedId(trip.id)}
-      onSwipeableClose={() => setSwipedId(undefined)}
       onSwipeableOpen={askToDelete}>
       <Panel flush style={styles.card}>
         <Row
@@ -54,7 +44,7 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
           title={trip.name}
           caption={dates}
           trailing={<Badge label={cost} tone={trip.countsAsLeave ? 'accent' : 'sunken'} />}
-          onPress={open}
+          onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
           aria-label={`${trip.name}, ${dates}, ${cost}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={askToDelete}

@@ -133,3 +133,12 @@ describe('an impossible style', () => {
     expect(plan2027({}, { mustWorkSpans })).toMatchObject({ breaks: [], daysNeeded: undefined });
   });
 });
+
+it('names the carry-over that a style leaves to expire', () => {
+  const plan = plan2027(
+    { style: 'aroundHolidays' },
+    { carryOverDays: 5, carryOverExpiry: '2027-01-06' },
+  );
+
+  expect(plan.stillExpiring).toEqual({ days: 2, date: '2027-01-06' });
+});

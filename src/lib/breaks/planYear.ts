@@ -1,9 +1,10 @@
 import { addDays, type DateSpan, type IsoDate } from '../dates/dates';
 import { holds, lengthOf, overlaps } from '../dates/spans';
-import { sumDays } from '../leave/amounts';
+import { roundDays, sumDays } from '../leave/amounts';
 import type { LeaveYear } from '../leave/leaveYear';
 import type { Ledger } from '../leave/ledger';
 import { drawLimit } from '../leave/payment';
+import type { Expiry } from '../leave/yearAccount';
 import { bestCombination } from './bestCombination';
 import { type Break, breakCostIn, findBreaks } from './findBreaks';
 
@@ -31,6 +32,8 @@ export interface YearPlan {
   cost: number;
   daysOff: number;
   rescuedDays: number;
+  /** Carry-over that the plan leaves to expire. */
+  stillExpiring?: Expiry;
   /** For an impossible style, the fewest days that it needs. Missing when no dates are free. */
   daysNeeded?: number;
 }
@@ -67,11 +70,14 @@ export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): 
     bigBreakDays,
   });
 
+  const rescuedDays = Math.min(sumDays(breaks, costInTime), expiringDays);
+  const unrescued = roundDays(expiringDays - rescuedDays);
   return {
     breaks,
     cost: sumDays(breaks, found => found.cost),
     daysOff: sumDays(breaks, found => found.daysOff),
-    rescuedDays: Math.min(sumDays(breaks, costInTime), expiringDays),
+    rescuedDays,
+    stillExpiring: expiry && unrescued > 0 ? { days: unrescued, date: expiry.date } : undefined,
     daysNeeded: breaks.length === 0 ? cheapestCost(candidates, bigBreakDays) : undefined,
   };
 }

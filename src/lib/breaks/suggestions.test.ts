@@ -134,11 +134,17 @@ describe('next year’s breaks', () => {
       { from: '2028-01-01', allowanceDays: 0 },
     ];
 
-    expect(bestOf(cardsOn('2027-11-10', { profile: { allowances } }))).toEqual([
+    expect(bestOf(cardsOn('2027-10-10', { profile: { allowances } }))).toEqual([
       '24–28 Dec 1→5',
       '31 Dec – 3 Jan 1→4',
     ]);
   });
+});
+
+it('adds ordinary breaks when 10 days expire and Easter can use only 6', () => {
+  const cards = cardsOn('2027-02-01', { carryOverDays: 10, carryOverExpiry: '2027-03-31' });
+
+  expect(cards.slice(0, 3).map(card => card.best.rescued?.days)).toEqual([1, 10, 10]);
 });
 
 it('has no cards once today is past the holiday data', () => {

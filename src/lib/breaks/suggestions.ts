@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from '../collections';
 import { addDays, addYears, type IsoDate, monthNumberOf } from '../dates/dates';
 import { nearestIn, overlaps } from '../dates/spans';
+import { sumDays } from '../leave/amounts';
 import { balanceOn } from '../leave/balance';
 import { expiryWarning, yearEndExpiry } from '../leave/expiry';
 import { leaveYearOf } from '../leave/leaveYear';
@@ -63,14 +64,16 @@ function cardOf(holidays: Day[], offers: Offer[], order: OfferOrder): BreakCard 
   };
 }
 
+const daysRescued = (offer: Offer): number => offer.rescued?.days ?? 0;
+
 /** The most expiring days for the least leave. Ties go to the later, which gives more notice. */
 const byDaysRescued: OfferOrder = (a, b) =>
-  (b.rescued?.days ?? 0) - (a.rescued?.days ?? 0) ||
+  daysRescued(b) - daysRescued(a) ||
   a.break.cost - b.break.cost ||
   b.break.daysOff - a.break.daysOff ||
   b.break.offset - a.break.offset;
 
-/** A few separate long weekends or weeks, for expiring days that no holiday can use. */
+/** A few separate long weekends or weeks, for expiring days that the holidays can't use up. */
 function ordinaryCards(offers: Offer[]): BreakCard[] {
   const cards = [];
   let open = offers;
@@ -108,8 +111,10 @@ export function suggestBreaks(ledger: Ledger, today: IsoDate): Suggestions {
   );
   const cards = [...offers].map(([holidays = [], around]) => cardOf(holidays, around, order));
 
-  if (warning && !cards.some(card => usesWarnedDays(card.best))) {
-    const inTime = breaks.filter(found => found.startDate <= warning.date);
+  const mostRescuedBy = ({ options }: BreakCard): number =>
+    Math.max(0, ...options.filter(usesWarnedDays).map(daysRescued));
+  if (warning && sumDays(cards, mostRescuedBy) < warning.days) {
+    const inTime = breaks.filter(found => !found.firstHoliday && found.startDate <= warning.date);
     cards.push(...ordinaryCards(affordable(inTime, ledger, today).filter(usesWarnedDays)));
   }
 

@@ -1,9 +1,9 @@
 import { clamp, sortBy } from '../collections';
-import { addYears, type IsoDate, yearOf } from '../dates/dates';
+import type { IsoDate } from '../dates/dates';
 import { holds } from '../dates/spans';
 import type { CarryOver } from '../records/profile';
 import { MAX_DAYS } from './amounts';
-import { entryDateIn, type LeaveYear, yearAfter, yearBefore } from './leaveYear';
+import { entryDateIn, type LeaveYear, sameDayIn, yearAfter, yearBefore } from './leaveYear';
 import type { Ledger } from './ledger';
 
 export type CarryOverTerms = Pick<CarryOver, 'carryOverDays' | 'carryOverExpiry'>;
@@ -53,13 +53,7 @@ function usualExpiryIn(year: LeaveYear, carryOvers: CarryOver[]): IsoDate | unde
   const latest = sortBy(carryOvers, ({ date }) => date).findLast(
     ({ date }) => date <= year.endDate,
   );
-  const expiry = latest?.carryOverExpiry;
-  if (!expiry) {
-    return undefined;
-  }
-  return [year.startDate, year.endDate]
-    .map(date => addYears(expiry, yearOf(date) - yearOf(expiry)))
-    .find(date => holds(year, date));
+  return latest?.carryOverExpiry && sameDayIn(year, latest.carryOverExpiry);
 }
 
 /** The previous year's remainder, with the usual expiry day. */

@@ -12,6 +12,13 @@ export function restsOnEstimate(days: Day[]): boolean {
   return days.some(day => day.publicHolidays.some(holiday => holiday.estimated));
 }
 
+export function withoutObserved(name: string): string {
+  return name.replace(' (observed)', '');
+}
+
+/** The day before a festival, which should not name the whole of it. */
+const EVE = /\bEve\b|^Day Before|Arafa/;
+
 const SEASONS = [
   { name: 'Easter', holidays: /^(Orthodox )?(Easter|Good Friday)/ },
   { name: 'Christmas', holidays: /^Christmas/ },
@@ -22,5 +29,6 @@ const SEASONS = [
 export function occasionOf(days: Day[]): string | undefined {
   const publicNames = days.flatMap(day => day.publicHolidays.map(holiday => holiday.name));
   const season = SEASONS.find(({ holidays }) => publicNames.some(name => holidays.test(name)));
-  return season?.name ?? holidayNamesIn(days).at(0)?.replace(' (observed)', '');
+  const names = holidayNamesIn(days).map(withoutObserved);
+  return season?.name ?? names.find(name => !EVE.test(name)) ?? names.at(0);
 }

@@ -30,6 +30,13 @@ export function yearBefore(year: LeaveYear): LeaveYear {
   return yearStartingOn(addYears(year.startDate, -1));
 }
 
+/** The date in the leave year that has the same day and month. */
+export function sameDayIn(year: LeaveYear, date: IsoDate): IsoDate | undefined {
+  return [year.startDate, year.endDate]
+    .map(end => addYears(date, yearOf(end) - yearOf(date)))
+    .find(moved => holds(year, moved));
+}
+
 /** The date for a figure entered today. One for this year stays in it if the year's start moves. */
 export function entryDateIn(year: LeaveYear, today: IsoDate): IsoDate {
   return holds(year, today) ? today : year.startDate;

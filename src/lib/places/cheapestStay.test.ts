@@ -1,6 +1,6 @@
 import { aTrip, type UserFacts } from '../../../dev/builders';
 import { aLaunch, aLedger, words } from '../../../test/ledgers';
-import { cheapestStay } from './cheapestStay';
+import { cheapestStay, shortestStay } from './cheapestStay';
 
 /** For a place that takes five to seven days. */
 function stayIn(bestMonths: number[], facts: UserFacts = {}, today = '2027-01-07') {
@@ -47,3 +47,16 @@ it('still gives the cheapest dates when no year can pay', () => {
 it('gives no dates when the best months have none free', () => {
   expect(stayIn([3], { mustWorkSpans: [aLaunch('2027-03-01', '2027-03-27')] })).toBeUndefined();
 });
+
+it.each([
+  { hours: 3, stayDaysMax: 7, days: 3 },
+  { hours: 12, stayDaysMax: 7, days: 5 },
+  { hours: 12, stayDaysMax: 4, days: 4 },
+])(
+  'stays at least $days of 3–$stayDaysMax days after a $hours-hour flight',
+  ({ hours, stayDaysMax, days }) => {
+    expect(
+      shortestStay({ bestMonths: [], stayDaysMin: 3, stayDaysMax }, { flightMinutes: hours * 60 }),
+    ).toBe(days);
+  },
+);

@@ -8,6 +8,14 @@ import type { PlaceSummary } from './place';
 
 type StayTerms = Pick<PlaceSummary, 'bestMonths' | 'stayDaysMin' | 'stayDaysMax'>;
 
+const LONG_HAUL_MINUTES = 7 * 60;
+
+/** A long flight takes a day each way, so it raises the shortest stay, within the place's range. */
+export function shortestStay(place: StayTerms, route?: { flightMinutes: number }): number {
+  const travelDays = route && route.flightMinutes > LONG_HAUL_MINUTES ? 2 : 0;
+  return Math.min(place.stayDaysMin + travelDays, place.stayDaysMax);
+}
+
 /** Every free span of the next 12 months that fits the stay and lies in the best months. */
 function possibleStays(place: StayTerms, ledger: Ledger, today: IsoDate): Break[] {
   const endDate = nearestIn(plannableSpan(ledger, today), addYears(today, 1));

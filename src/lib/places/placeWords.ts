@@ -60,13 +60,19 @@ export function durationWords(minutes: number): string {
   return rounded % 60 === 0 ? hours : `${hours} ${String(rounded % 60).padStart(2, '0')}`;
 }
 
-/** "£90–220". */
+const LARGE_AMOUNTS = [
+  { from: 2_000_000, unit: 1_000_000, suffix: 'M' },
+  { from: 10_000, unit: 1000, suffix: 'k' },
+];
+
+/** "£90–220", "¥68–180k". */
 export function fareWords({ fareLow, fareHigh, currency }: RouteEstimate): string {
-  const low = fareLow.toLocaleString('en', {
+  const { unit = 1, suffix = '' } = LARGE_AMOUNTS.find(({ from }) => fareHigh >= from) ?? {};
+  const low = (fareLow / unit).toLocaleString('en', {
     style: 'currency',
     currency,
     minimumFractionDigits: 0,
-    maximumFractionDigits: 0,
+    maximumFractionDigits: 1,
   });
-  return `${low}–${fareHigh.toLocaleString('en')}`;
+  return `${low}–${(fareHigh / unit).toLocaleString('en')}${suffix}`;
 }

@@ -173,7 +173,7 @@ describe('a trip’s dates', () => {
 
 it.each([
   ['this year', week, 5, 'costs 5 days · 0 left after'],
-  ['that overdraws', week, 4, 'costs 5 days · 1 over after'],
+  ['that overdraws', week, 4, 'costs 5 days · 1 over'],
   ['next year', aTrip('2028-02-07', '2028-02-07'), 25, 'costs 1 day · 24 left in 2028'],
   [
     'in both years',

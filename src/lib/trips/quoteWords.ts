@@ -3,20 +3,22 @@ import { holds } from '../dates/spans';
 import { countOf } from '../text/plural';
 import type { Quote } from './quote';
 
-function leftOrOver(remaining: number): string {
-  return remaining < 0 ? `${-remaining} over` : `${remaining} left`;
+function standing(remaining: number, left = 'left after'): string {
+  return remaining < 0 ? `${-remaining} over` : `${remaining} ${left}`;
 }
 
-/** "costs 4 days · 19 left after", with a line for each leave year when it touches two. */
+/** "costs 4 days · 19 left after", with a line for each leave year when two pay. */
 export function quoteWords({ cost, years }: Quote, today: IsoDate): string {
   const costs = `costs ${countOf(cost, 'day')}`;
-  if (years.length > 1) {
+  const paying = years.filter(part => part.cost > 0);
+  if (paying.length > 1) {
     const parts = years.map(
-      part => `${part.cost} from ${part.year.name} · ${leftOrOver(part.remainingAfter)} after`,
+      part => `${part.cost} from ${part.year.name} · ${standing(part.remainingAfter)}`,
     );
     return [costs, ...parts].join('\n');
   }
-  const [{ year, remainingAfter }] = years;
-  const when = holds(year, today) ? 'after' : `in ${year.name}`;
-  return `${costs} · ${leftOrOver(remainingAfter)} ${when}`;
+  const { year, remainingAfter } = paying.at(0) ?? years[0];
+  return holds(year, today)
+    ? `${costs} · ${standing(remainingAfter)}`
+    : `${costs} · ${standing(remainingAfter, 'left')} in ${year.name}`;
 }

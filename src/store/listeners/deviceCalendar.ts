@@ -6,7 +6,7 @@ import { selectTrips } from '../selectors/leave';
 import { backupRestored } from '../slices/backupRestored';
 import { noticeShown } from '../slices/runtime';
 import { calendarEventLinked, tripSaved } from '../slices/trips';
-import { commit } from '../thunks/commit';
+import { writeNow } from '../thunks/commit';
 import { eventFor } from '../thunks/deviceCalendar';
 import type { StartListening } from '../types';
 
@@ -31,7 +31,7 @@ export function keepCalendarInStep(startListening: StartListening, calendar: Dev
         }
       } catch {
         // Waits for the trip's own write, whose notice would replace this one.
-        await dispatch(commit([]));
+        await dispatch(writeNow());
         dispatch(noticeShown('Couldn’t update the event in your calendar'));
       }
     },

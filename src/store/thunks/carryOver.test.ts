@@ -91,6 +91,15 @@ describe('when 5 days were carried over and last year then shrinks to 3', () => 
     expect(questionIn(store)).toBeUndefined();
   });
 
+  it('asks about the overdraft next, if last year sinks to 2 over', async () => {
+    const store = await shrinkLastYear([FIVE]);
+    await store.dispatch(commit([tripSaved(aTrip('2027-07-05', '2027-07-09'))]));
+
+    store.dispatch(acceptCarryOverOffer(questionIn(store)));
+
+    expect(questionIn(store)).toMatchObject({ kind: 'overdrawn', remainder: -2 });
+  });
+
   it('declining keeps all 5', async () => {
     const store = await shrinkLastYear([FIVE]);
 

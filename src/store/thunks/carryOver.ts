@@ -31,6 +31,10 @@ export function acceptCarryOverOffer({ kind, year, remainder }: CarryOverQuestio
   return (dispatch, getState) => {
     if (kind !== 'overdrawn') {
       dispatch(enterCarryOver(year, offeredCarryOver(selectLedger(getState()), year)));
+      if (remainder < 0 && year === selectLeaveYear(getState())) {
+        // Nothing is carried over now, but the overdraft is still to be asked about.
+        dispatch(commit([carryOverAnswered(yearBefore(year).endDate)]));
+      }
       return;
     }
     const today = selectToday(getState());

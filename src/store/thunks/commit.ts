@@ -16,20 +16,27 @@ export function isStorable({ stored }: RootState, actions: UnknownAction[]): boo
 }
 
 /**
- * Applies a change at once and writes it to the phone. The notice shows only once it is written; a
- * failed write raises the app's warning instead. Resolves whether it was written.
+ * Writes every change to the phone, and resolves whether that worked. The notice shows only if it
+ * did; a failed write raises the app's warning instead.
  */
-export function commit(actions: UnknownAction[], notice?: string): AppThunk<Promise<boolean>> {
+export function writeNow(notice?: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { persistence }) => {
+    const isStored = selectIsOpen(getState()) && (await persistence.flush());
+    if (isStored && notice) {
+      dispatch(noticeShown(notice));
+    }
+    return isStored;
+  };
+}
+
+/** Applies a change at once, and then writes it. */
+export function commit(actions: UnknownAction[], notice?: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
     if (!isStorable(getState(), actions)) {
       dispatch(noticeShown(`Not saved. ${UNSTORABLE_ADVICE}`));
       return false;
     }
     actions.forEach(action => dispatch(action));
-    const isWritten = selectIsOpen(getState()) && (await persistence.flush());
-    if (isWritten && notice) {
-      dispatch(noticeShown(notice));
-    }
-    return isWritten;
+    return dispatch(writeNow(notice));
   };
 }

@@ -33,6 +33,7 @@ export function browserServices(settings: URLSearchParams): Services {
       shareApp: () => describe('The share sheet would open here, with the store link.'),
     },
     storage: AsyncStorage,
+    systemUi: { setTheme() {}, moveScreenReaderTo() {} },
     widgets: {
       publish: async timeline => sessionStorage.setItem('widgets', JSON.stringify(timeline)),
     },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { App } from '../App';
 import { typefaces } from '../src/theme/tokens';
 import { browserServices } from './browserServices';
+import './dragsAreNotTaps';
 import './preview.css';
 import { SAMPLE_USERS } from './sampleUsers';
 import { storeRecords } from './storeRecords';

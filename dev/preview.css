@@ -24,3 +24,7 @@ dialog button {
   margin-top: 6px;
   font: inherit;
 }
+
+input {
+  outline: none;
+}

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, DeviceEventEmitter, Linking } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import { storeRecords } from '../dev/storeRecords';
 import type { Records } from '../src/lib/records/records';
@@ -63,7 +63,7 @@ export async function doubleTap(name: Name) {
 }
 
 export async function openTab(name: string) {
-  await tap(name, 'tab');
+  await tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function type(label: string, text: string) {

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppText } from '../components/AppText';
-import { Inline } from '../components/Inline';
 import { ScrollPage } from '../components/Page';
 import { PageHeader, type PageHeaderProps } from '../components/PageHeader';
-import { PillButton } from '../components/PillButton';
 
 interface DetailPageProps extends Omit<PageHeaderProps, 'onBack'> {
   /** A sentence or two above the content. */
@@ -25,20 +23,5 @@ export function DetailPage({ help, footer, children, ...header }: DetailPageProp
       )}
       {children}
     </ScrollPage>
-  );
-}
-
-interface FormActionsProps {
-  onSave(): void;
-  onDelete?(): void;
-}
-
-/** The buttons pinned under a form. */
-export function FormActions({ onSave, onDelete }: FormActionsProps): ReactNode {
-  return (
-    <Inline>
-      {onDelete && <PillButton label="Delete" tone="error" onPress={onDelete} />}
-      <PillButton label="Save" onPress={onSave} />
-    </Inline>
   );
 }

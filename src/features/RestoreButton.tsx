@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Problem } from '../components/Field';
+import { Problem } from '../components/Problem';
 import { PillButton } from '../components/PillButton';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { useConfirm } from '../hooks/useConfirm';

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { type Input, Problem } from '../components/Field';
+import type { Input } from '../components/Field';
+import { Problem } from '../components/Problem';
 import { Inline, Stretch } from '../components/Inline';
 import { useAppSelector } from '../hooks/store';
-import type { IsoDate } from '../lib/dates/dates';
+import { addDays, daysBetween, type IsoDate } from '../lib/dates/dates';
+import { nearestIn } from '../lib/dates/spans';
 import { selectSelectableDates } from '../store/selectors/leave';
 import { DateField } from './DateField';
 
@@ -11,14 +13,15 @@ interface SpanFieldsProps {
   end: Input<IsoDate>;
 }
 
-/** From and To, side by side. The end follows a start that is moved past it. */
+/** From and To, side by side. Moving the start past the end moves the whole span. */
 export function SpanFields({ start, end }: SpanFieldsProps): ReactNode {
   const bounds = useAppSelector(selectSelectableDates);
 
   function moveStart(date: IsoDate): void {
     start.onChange(date);
     if (date > end.value) {
-      end.onChange(date);
+      const nights = Math.max(daysBetween(start.value, end.value), 0);
+      end.onChange(nearestIn(bounds, addDays(date, nights)));
     }
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { commit } from '../store/thunks/commit';
+import { writeNow } from '../store/thunks/commit';
 import { space } from '../theme/tokens';
 
 /** Stays above every screen for as long as a change is not stored. */
@@ -14,12 +14,13 @@ export function UnsavedWarning(): ReactNode {
     return null;
   }
   return (
-    <SafeAreaView edges={['top']} accessibilityLiveRegion="assertive" style={styles.place}>
+    <SafeAreaView edges={['top']} style={styles.place}>
       <Banner
         icon="content-save-alert-outline"
         tone="error"
+        announced
         text="Your last change isn’t saved. Free some space, then tap to try again."
-        onPress={() => dispatch(commit([], 'Everything is saved'))}
+        onPress={() => dispatch(writeNow('Everything is saved'))}
       />
     </SafeAreaView>
   );

@@ -25,6 +25,8 @@ import { space } from '../theme/tokens';
 interface YearGridProps {
   year: LeaveYear;
   trips: TripPlan[];
+  /** Trips not yet added. With any, the booked ones are drawn pale so that these stand out. */
+  proposed?: TripPlan[];
   onPressMonth(month: IsoMonth): void;
 }
 
@@ -36,16 +38,20 @@ function spoken(month: IsoMonth, marks: DayMark[]): string {
 }
 
 /** A whole leave year at a glance, with its key. */
-export function YearGrid({ year, trips, onPressMonth }: YearGridProps): ReactNode {
+export function YearGrid({ year, trips, proposed = [], onPressMonth }: YearGridProps): ReactNode {
   const calendar = useAppSelector(selectCalendar);
   const today = useAppSelector(selectToday);
   const { firstWeekday } = useAppSelector(selectConventions);
   const hasMustWork = useAppSelector(selectMustWorkSpans).some(span => overlaps(span, year));
+  const isProposing = proposed.length > 0;
+  const shown = isProposing
+    ? [...trips.map(trip => ({ ...trip, countsAsLeave: false })), ...proposed]
+    : trips;
   return (
     <>
       <Panel flush style={styles.months}>
         {monthsIn(year).map(month => {
-          const marks = markDays(calendar.daysOfMonth(month), trips, today);
+          const marks = markDays(calendar.daysOfMonth(month), shown, today);
           return (
             <Touchable
               key={month}
@@ -55,13 +61,14 @@ export function YearGrid({ year, trips, onPressMonth }: YearGridProps): ReactNod
               <AppText variant="control" style={styles.name} boxed>
                 {shortMonthName(monthNumberOf(month))}
               </AppText>
-              <MiniMonth marks={marks} firstWeekday={firstWeekday} />
+              <MiniMonth marks={marks} year={year} firstWeekday={firstWeekday} />
             </Touchable>
           );
         })}
       </Panel>
       <Inline gap={6} wrap aria-hidden>
-        <Badge label="leave" tone="solid" />
+        <Badge label={isProposing ? 'new leave' : 'leave'} tone="solid" />
+        {isProposing && <Badge label="away" />}
         <Badge label="public holiday" tone="holiday" underlined />
         <Badge label="company" tone="company" underlined />
         <Badge label="weekend" tone="sunken" />

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { selectCostChange } from '../store/selectors/leave';
-import { commit } from '../store/thunks/commit';
+import { commit, isStorable } from '../store/thunks/commit';
 import { useAppStore } from './store';
 import { useConfirm } from './useConfirm';
 
@@ -17,10 +17,11 @@ export function useChange(): Change {
   const confirm = useConfirm();
 
   function commitIf(isAgreed: boolean, action: UnknownAction): boolean {
+    const isApplied = isAgreed && isStorable(store.getState(), [action]);
     if (isAgreed) {
       store.dispatch(commit([action]));
     }
-    return isAgreed;
+    return isApplied;
   }
 
   return {

@@ -10,6 +10,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Input } from '../components/Field';
+import { noticeShown } from '../store/slices/runtime';
+import { useAppDispatch } from './store';
 import { useConfirm } from './useConfirm';
 import { useOneAtATime } from './useOneAtATime';
 
@@ -32,6 +34,7 @@ export function useEditor<Values extends FieldValues, Output>(
   initial: DefaultValues<Values>,
 ): Editor<Values, Output> {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const oneAtATime = useOneAtATime();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
@@ -55,15 +58,23 @@ export function useEditor<Values extends FieldValues, Output>(
 
   function finish(task: () => Outcome): Promise<void> {
     return oneAtATime(async () => {
-      hasFinished.current ||= (await task()) !== false;
-      setClosing(hasFinished.current);
+      if (!hasFinished.current && (await task()) !== false) {
+        hasFinished.current = true;
+        setClosing(true);
+      }
     });
+  }
+
+  /** The field with the error may have scrolled out of sight. */
+  function sayWhyNot(): void {
+    const problem = schema.safeParse(form.getValues()).error?.issues[0].message;
+    dispatch(noticeShown(`Not saved. ${problem}`));
   }
 
   return {
     values,
     finish,
-    submit: save => form.handleSubmit(output => finish(() => save(output)))(),
+    submit: save => form.handleSubmit(output => finish(() => save(output)), sayWhyNot)(),
     field: name => ({
       value: values[name],
       error: form.getFieldState(name, formState).error?.message,

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Surface } from '../components/Surface';
 import { useServices } from '../context/ServicesContext';
 import { Notice } from '../features/Notice';
@@ -22,12 +23,17 @@ export function Shell({ onReadAgain }: ShellProps): ReactNode {
   const theme = useAppSelector(state => selectPreferences(state).theme);
   const isLoaded = useAppSelector(selectIsLoaded);
   const isOpen = useAppSelector(selectIsOpen);
+  const { systemUi } = useServices();
   useAppLifecycle();
+  useEffect(() => systemUi.setTheme(theme), [systemUi, theme]);
   return (
     <ThemeProvider theme={theme}>
       <Surface fill="page" style={styles.fill}>
         <UnsavedWarning />
-        {isLoaded && (isOpen ? <Screens /> : <RecoveryScreen onReadAgain={onReadAgain} />)}
+        {/* Measures the room that the warning leaves. */}
+        <SafeAreaProvider>
+          {isLoaded && (isOpen ? <Screens /> : <RecoveryScreen onReadAgain={onReadAgain} />)}
+        </SafeAreaProvider>
         <Notice />
       </Surface>
     </ThemeProvider>

@@ -15,7 +15,8 @@ interface InYear {
 export type TabRoutes = {
   Home: undefined;
   Calendar: { idea?: TripIdea } | undefined;
-  Breaks: { size?: BreakSize } | undefined;
+  /** A new `visit` starts the list afresh: from the top, with every length. */
+  Breaks: { size?: BreakSize; visit?: string } | undefined;
   Explore: { idea?: TripIdea } | undefined;
   Trips: undefined;
 };

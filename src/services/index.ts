@@ -9,6 +9,7 @@ import type { PlaceLookup } from './placeLookup';
 import type { QueryParser } from './queryParser';
 import type { Sharing } from './sharing';
 import type { Storage } from './storage';
+import type { SystemUi } from './systemUi';
 import type { Widgets } from './widgets';
 
 /** Everything outside the app. The phone entry, the preview and the tests each hand in a set. */
@@ -24,5 +25,6 @@ export interface Services {
   queryParser: QueryParser;
   sharing: Sharing;
   storage: Storage;
+  systemUi: SystemUi;
   widgets: Widgets;
 }

@@ -56,6 +56,7 @@ export function aPhone({ today = '2027-01-07', country = 'GB', allowsCalendar = 
       },
     },
     storage: fakeStorage(),
+    systemUi: { setTheme() {}, moveScreenReaderTo() {} },
     widgets: {
       async publish(timeline: WidgetTimeline) {
         phone.widgetTimeline = timeline;

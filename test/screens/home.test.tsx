@@ -140,10 +140,10 @@ describe('months into a new leave year, after one that left 4 days', () => {
   });
 });
 
-it('a new leave year offers to take off the 2 days that the last was overdrawn', async () => {
+it('a new leave year offers to deduct the 2 days that the last was overdrawn', async () => {
   await launch(aUser({ alreadyUsedDays: 27 }), aPhone({ today: '2028-01-01' }));
 
-  await tap('Take off 2 days');
+  await tap('Deduct 2 days');
 
   expect(await ringOnHome()).toBe('23 days left in 2028. 0 used, 0 booked.');
 });

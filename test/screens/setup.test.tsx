@@ -31,6 +31,16 @@ describe('Setup’s defaults', () => {
     expect(button('Home city: Paris (CDG)')).toBeOnTheScreen();
   });
 
+  it('move the home city to the chosen region', async () => {
+    await installIn('DE');
+    await continueTo('Which region');
+
+    await pick('Region', 'Bavaria');
+    await continueTo('Where do you fly from');
+
+    expect(button('Home city: Munich (MUC)')).toBeOnTheScreen();
+  });
+
   it('reach Home with nothing typed', async () => {
     await installIn('NL');
 

@@ -24,6 +24,12 @@ describe('a saved trip’s form', () => {
     await openTrip('Ski week');
   });
 
+  it('keeps its five days when the start moves past the end', async () => {
+    await chooseDate('From', '2027-03-08');
+
+    expect(spoken(/^To: /)).toEqual(['To: 12 Mar 2027']);
+  });
+
   it.each([
     ['of 81 characters', 'x'.repeat(81), 'Use 80 characters or fewer'],
     ['of only spaces', '   ', 'Give it a name'],

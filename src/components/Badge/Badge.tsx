@@ -18,7 +18,11 @@ export function Badge({ label, tone = 'accent', icon, underlined }: BadgeProps):
   return (
     <Surface fill={fill} style={styles.badge}>
       {icon && <Icon name={icon} color={ink} size={12} />}
-      <AppText variant="badge" color={ink} style={underlined && styles.underlined} boxed>
+      <AppText
+        variant="badge"
+        color={ink}
+        style={underlined && styles.underlined}
+        maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Surface>

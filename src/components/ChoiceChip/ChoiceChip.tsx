@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { corners, sizes, space, type Tone, tones } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -38,9 +38,16 @@ export function ChoiceChip(props: ChoiceChipProps): ReactNode {
 }
 
 /** A line of chips that scrolls out to the page's edges. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+export function ChipScroller({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

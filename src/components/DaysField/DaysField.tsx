@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { clamp } from '../../lib/collections';
 import { MAX_DAYS, roundDays } from '../../lib/leave/amounts';
 import { typedDaysSchema } from '../../lib/records/typedDays';
@@ -26,7 +26,9 @@ export function DaysField({
 }: DaysFieldProps): ReactNode {
   function step(change: number): void {
     const days = (typedDaysSchema.safeParse(value).data ?? 0) + change;
-    onChange(String(clamp(roundDays(days), 0, max)));
+    const stepped = String(clamp(roundDays(days), 0, max));
+    onChange(stepped);
+    AccessibilityInfo.announceForAccessibility(stepped);
   }
 
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { useAnnouncement } from '../useAnnouncement';
+import { Problem } from '../Problem';
 
 /** What a form gives each of its inputs. */
 export interface Input<Value> {
@@ -27,16 +27,6 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
       {children}
       {error !== undefined && <Problem>{error}</Problem>}
     </View>
-  );
-}
-
-/** An error message, which a screen reader speaks as it appears. */
-export function Problem({ children }: { children: string }): ReactNode {
-  useAnnouncement(children);
-  return (
-    <AppText role="alert" variant="control" color="error">
-      {children}
-    </AppText>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timings } from '../../animations/timings';
@@ -10,6 +10,9 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Surface } from '../Surface';
 import { Touchable } from '../Touchable';
+
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabProps {
   label: string;
@@ -39,7 +42,7 @@ function Tab({ label, icon, isActive, onPress }: TabProps): ReactNode {
   return (
     <Animated.View style={[styles.slot, isActive && styles.activeSlot, width]}>
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={label}
         aria-selected={isActive}
         fill={isActive ? 'solid' : 'clear'}

@@ -10,9 +10,9 @@ interface HeadlineProps {
 /** A large title that ends in a green mark. */
 export function Headline({ children, variant = 'title', mark = '.' }: HeadlineProps): ReactNode {
   return (
-    <AppText role="heading" aria-label={children} variant={variant} boxed>
+    <AppText role="heading" aria-label={children} variant={variant} maxFontSizeMultiplier={1.5}>
       {children}
-      <AppText variant={variant} color="graphic" boxed>
+      <AppText variant={variant} color="graphic" maxFontSizeMultiplier={1.5}>
         {mark}
       </AppText>
     </AppText>

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonth, monthOf } from '../../lib/dates/dates';
+import { type DateSpan, dayOfMonth, monthOf } from '../../lib/dates/dates';
+import { holds } from '../../lib/dates/spans';
 import { type DayMark, leadingCells } from '../../lib/leave/dayMarks';
 import { dayLooks, weekShare } from '../../theme/dayLooks';
 import { useColors } from '../../theme/ThemeProvider';
@@ -9,10 +10,11 @@ import { AppText } from '../AppText';
 interface MiniMonthProps {
   marks: DayMark[];
   firstWeekday: number;
+  /** Days outside it are faded. */
+  year: DateSpan;
 }
 
-/** A month small enough that twelve fit on a screen. */
-export function MiniMonth({ marks, firstWeekday }: MiniMonthProps): ReactNode {
+function Days({ marks, firstWeekday, year }: MiniMonthProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.grid} aria-hidden>
@@ -27,7 +29,13 @@ export function MiniMonth({ marks, firstWeekday }: MiniMonthProps): ReactNode {
             color={ink}
             allowFontScaling={false}
             centred
-            style={[styles.day, { backgroundColor: colors[fill] }, text, outline]}>
+            style={[
+              styles.day,
+              { backgroundColor: colors[fill] },
+              text,
+              outline,
+              !holds(year, date) && styles.outside,
+            ]}>
             {dayOfMonth(date)}
           </AppText>
         );
@@ -36,8 +44,29 @@ export function MiniMonth({ marks, firstWeekday }: MiniMonthProps): ReactNode {
   );
 }
 
+function looksTheSame(before: MiniMonthProps, after: MiniMonthProps): boolean {
+  const looks = ({ marks, firstWeekday, year }: MiniMonthProps): string =>
+    [
+      year.startDate,
+      firstWeekday,
+      ...marks.map(mark => mark.date + mark.kind + mark.isToday),
+    ].join();
+  return looks(before) === looks(after);
+}
+
+/** A month small enough that twelve fit on a screen. It redraws only when a day's look changes. */
+export const MiniMonth = memo(Days, looksTheSame);
+
 const styles = StyleSheet.create({
+  outside: { opacity: 0.3 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 1 },
-  day: { width: weekShare(1), fontSize: 8, lineHeight: 16, borderRadius: 4, overflow: 'hidden' },
+  day: {
+    width: weekShare(1),
+    fontSize: 8,
+    letterSpacing: -0.4,
+    lineHeight: 16,
+    borderRadius: 4,
+    overflow: 'hidden',
+  },
   today: { outlineWidth: 1, outlineOffset: -1, outlineStyle: 'solid' },
 });

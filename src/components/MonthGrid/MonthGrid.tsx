@@ -48,10 +48,11 @@ export function monthGridHeight(month: IsoMonth, firstWeekday: number): number {
   return HEADER_HEIGHT + weekCount(month, firstWeekday) * DAY_HEIGHT;
 }
 
-/** How far a date's week lies below its month's first week. */
-export function weekOffset(date: IsoDate, firstWeekday: number): number {
+export { DAY_HEIGHT };
+
+export function weekTopInGrid(date: IsoDate, firstWeekday: number): number {
   const cell = leadingCells(monthOf(date), firstWeekday) + dayOfMonth(date) - 1;
-  return Math.floor(cell / 7) * DAY_HEIGHT;
+  return HEADER_HEIGHT + Math.floor(cell / 7) * DAY_HEIGHT;
 }
 
 export const TALLEST_MONTH_GRID = HEADER_HEIGHT + 6 * DAY_HEIGHT;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useColors } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 
@@ -18,9 +18,14 @@ export function OnOff({ label, value, onChange }: OnOffProps): ReactNode {
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
+      style={styles.centred}
       hitSlop={space.md}
       thumbColor={colors.onSolid}
       trackColor={{ false: colors.faint, true: colors.graphic }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { alignSelf: 'center' },
+});

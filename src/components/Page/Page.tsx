@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../theme/tokens';
 import { Surface } from '../Surface';
 
@@ -16,10 +16,15 @@ interface PageProps {
 /** A screen's frame, clear of the status bar, the home bar and the keyboard. */
 export function Page({ header, footer, children }: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home bar, so the footer needs no room for that above it.
+  const keyboardOffset = useSafeAreaFrame().y - (footer ? insets.bottom : 0);
   const footerPadding = { paddingBottom: insets.bottom + space.md };
   return (
     <Surface fill="page" style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={[styles.fill, { paddingTop: insets.top }]}>
         {header && <View style={styles.header}>{header}</View>}
         <View style={styles.fill}>{children}</View>
         {footer && (

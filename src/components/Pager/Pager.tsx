@@ -4,6 +4,7 @@ import { corners, space } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Surface } from '../Surface';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface PagerProps<Item> {
   /** What the arrows step through: "year", "month". */
@@ -17,6 +18,7 @@ interface PagerProps<Item> {
 /** A name between two arrows, which stop at the ends of the list. */
 export function Pager<Item>({ noun, items, value, nameOf, onChange }: PagerProps<Item>): ReactNode {
   const index = items.indexOf(value);
+  useAnnouncement(nameOf(value), { onlyChanges: true });
   return (
     <Surface fill="card" style={styles.pager}>
       <RoundButton
@@ -26,7 +28,7 @@ export function Pager<Item>({ noun, items, value, nameOf, onChange }: PagerProps
         disabled={index <= 0}
         onPress={() => onChange(items[index - 1])}
       />
-      <AppText variant="label" accessibilityLiveRegion="polite" style={styles.name} boxed>
+      <AppText variant="label" style={styles.name} boxed>
         {nameOf(value)}
       </AppText>
       <RoundButton

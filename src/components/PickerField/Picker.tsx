@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Overlay } from '../Overlay';
 import { Page, usePagePadding } from '../Page';
 import { PageHeader } from '../PageHeader';
 import { Row } from '../Row';
@@ -21,17 +22,14 @@ export interface PickerProps<Value> {
   value: Value | undefined;
   search(query: string): PickerOption<Value>[];
   onChange(value: Value): void;
+  /** What to say when the search finds nothing. */
+  noMatchHint?: string;
   onClose(): void;
 }
 
 /** A full-screen list of options under a search field. */
-export function Picker<Value>({
-  label,
-  value,
-  search,
-  onChange,
-  onClose,
-}: PickerProps<Value>): ReactNode {
+export function Picker<Value>(props: PickerProps<Value>): ReactNode {
+  const { label, value, search, noMatchHint = 'Try another spelling.', onChange, onClose } = props;
   const [query, setQuery] = useState('');
   const padding = usePagePadding();
 
@@ -48,25 +46,23 @@ export function Picker<Value>({
   );
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
+    <Overlay onClose={onClose}>
       <Page header={header}>
         <FlashList
           data={search(query)}
           keyExtractor={option => String(option.value)}
           keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={padding}
           ListEmptyComponent={
             <AppText color="secondary" centred>
-              Nothing matches. Try another spelling.
+              {`Nothing matches. ${noMatchHint}`}
             </AppText>
           }
           renderItem={({ item }) => (
             <Row
+              aria-selected={item.value === value}
               title={item.title}
               caption={item.caption}
               tile={item.imageKey !== undefined && <PictureTile imageKey={item.imageKey} />}
@@ -76,6 +72,6 @@ export function Picker<Value>({
           )}
         />
       </Page>
-    </Modal>
+    </Overlay>
   );
 }

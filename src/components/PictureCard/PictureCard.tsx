@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { Panel } from '../Panel';
 import { Picture } from '../Picture';
 
-interface EmptyStateProps {
+interface PictureCardProps {
   imageKey?: string;
   title: string;
   text: string;
@@ -13,8 +13,8 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** What a list shows when it has nothing in it. */
-export function EmptyState({ imageKey, title, text, children }: EmptyStateProps): ReactNode {
+/** A picture over a few words: what an empty list shows, and how a short page opens. */
+export function PictureCard({ imageKey, title, text, children }: PictureCardProps): ReactNode {
   return (
     <Panel flush style={styles.card}>
       {imageKey !== undefined && (

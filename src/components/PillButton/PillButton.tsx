@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { corners, sizes, space, type Tone, tones } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 
 interface PillButtonProps {
   label: string;
@@ -12,13 +12,15 @@ interface PillButtonProps {
   tone?: Tone;
   compact?: boolean;
   disabled?: boolean;
+  ref?: TouchableProps['ref'];
 }
 
 /** A wide button. Side by side, they share the width. */
 export function PillButton(props: PillButtonProps): ReactNode {
-  const { label, spokenLabel, onPress, tone = 'solid', compact, disabled } = props;
+  const { label, spokenLabel, onPress, tone = 'solid', compact, disabled, ref } = props;
   return (
     <Touchable
+      ref={ref}
       aria-label={spokenLabel}
       fill={tones[tone].fill}
       disabled={disabled}

@@ -7,7 +7,7 @@ import { Stretch } from '../Inline';
 import { IconTile } from '../Tile';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-type Spoken = 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction';
+type Spoken = 'aria-label' | 'aria-selected' | 'accessibilityActions' | 'onAccessibilityAction';
 
 interface RowProps extends Pick<TouchableProps, Spoken> {
   title: string;

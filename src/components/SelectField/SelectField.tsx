@@ -31,7 +31,7 @@ export function SelectField(props: SelectFieldProps): ReactNode {
         <Stretch>
           <AppText variant="label">{text}</AppText>
         </Stretch>
-        <Icon name={icon} color="secondary" size={20} />
+        <Icon name={icon} color="secondary" size={18} />
       </Touchable>
     </Field>
   );
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.control,
-    paddingLeft: space.lg,
+    paddingLeft: 14,
     paddingRight: 10,
     paddingVertical: space.xs,
     borderRadius: corners.md,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timings } from '../../animations/timings';
 import { useEased } from '../../animations/useEased';
 import { useColors } from '../../theme/ThemeProvider';
 import { corners, shadows, space } from '../../theme/tokens';
+import { Overlay } from '../Overlay';
 import { PageHeader } from '../PageHeader';
 import { RoundButton } from '../RoundButton';
 import { Surface } from '../Surface';
@@ -18,10 +19,12 @@ interface SheetProps {
   caption?: string;
   onClose(): void;
   children: ReactNode;
+  /** Stays in view when the rest has to scroll. */
+  footer?: ReactNode;
 }
 
 /** A card that rises from the bottom edge, leaving what is above it usable. */
-export function Sheet({ title, caption, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, caption, onClose, children, footer }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const risen = useEased(1, timings.sheet);
@@ -39,6 +42,7 @@ export function Sheet({ title, caption, onClose, children }: SheetProps): ReactN
         <PageHeader title={title} caption={caption} action={close} />
         {children}
       </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -46,12 +50,12 @@ export function Sheet({ title, caption, onClose, children }: SheetProps): ReactN
 /** A sheet over a dimmed screen. A tap outside it, or Android's back button, closes it. */
 export function ModalSheet(props: SheetProps): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+    <Overlay onClose={props.onClose}>
       <Surface fill="scrim" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={styles.outside} />
         <Sheet {...props} />
       </Surface>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -67,4 +71,5 @@ const styles = StyleSheet.create({
     ...shadows.high,
   },
   content: { padding: space.gutter, paddingBottom: space.md, gap: space.sm },
+  footer: { paddingHorizontal: space.gutter, paddingBottom: space.md, gap: space.sm },
 });

@@ -53,8 +53,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.control,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: typefaces.regular,
     fontSize: textStyles.body.fontSize,
   },

@@ -31,6 +31,17 @@ export function Toast({ text }: ToastProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.gutter, right: space.gutter, pointerEvents: 'none' },
-  toast: { padding: space.lg, borderRadius: corners.sheet, ...shadows.high },
+  place: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.xl,
+    borderRadius: corners.sheet,
+    ...shadows.high,
+  },
 });

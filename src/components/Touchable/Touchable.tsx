@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { useColors } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   fill?: ColorName;
   style?: StyleProp<ViewStyle>;
 }

@@ -25,6 +25,7 @@ export function HomeCityField({ countryCode, ...input }: HomeCityFieldProps): Re
   return (
     <PickerField
       label="Home city"
+      noMatchHint="Only cities with scheduled flights are listed. Try your nearest, even if it is abroad."
       text={city ? cityWords(city) : 'Choose a city'}
       search={query => searchHomeCities(query, countryCode).map(optionFor)}
       {...input}

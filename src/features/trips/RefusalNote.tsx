@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Problem } from '../../components/Field';
+import { Problem } from '../../components/Problem';
 import type { Refusal } from '../../lib/trips/quote';
 
 /** Why a trip can't be saved. */

@@ -3,7 +3,7 @@ import { useAppStore } from '../../hooks/store';
 import type { TripPlan } from '../../lib/records/trip';
 import { countOf } from '../../lib/text/plural';
 import { daysCountedTwice } from '../../lib/trips/newTrip';
-import { selectLedger } from '../../store/selectors/leave';
+import { selectLedger, selectTripById } from '../../store/selectors/leave';
 import { noticeShown } from '../../store/slices/runtime';
 import { saveTrip } from '../../store/thunks/trips';
 
@@ -33,11 +33,12 @@ export function useSaveTrip(): (plan: TripPlan, tripId?: string) => Promise<bool
   }
 
   return async (plan, tripId) => {
-    const daysAlreadyCounted = tripId ? 0 : await askAboutAlreadyUsed(plan);
+    const isEdit = selectTripById(store.getState(), tripId) !== undefined;
+    const daysAlreadyCounted = isEdit ? 0 : await askAboutAlreadyUsed(plan);
     if (daysAlreadyCounted === undefined) {
       return false;
     }
-    const notice = tripId ? 'Trip saved' : `${plan.name} added`;
+    const notice = isEdit ? 'Trip saved' : `${plan.name} added`;
     const result = store.dispatch(saveTrip(plan, { tripId, daysAlreadyCounted, notice }));
     if ('refusal' in result) {
       store.dispatch(noticeShown(`Not saved. ${result.refusal.message}`));

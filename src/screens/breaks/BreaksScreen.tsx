@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { ChipScroller, ChoiceChip } from '../../components/ChoiceChip';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { Page, usePagePadding } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
@@ -15,7 +15,7 @@ import { remainingWords } from '../../lib/leave/balance';
 import { yearAfter } from '../../lib/leave/leaveYear';
 import { countOf } from '../../lib/text/plural';
 import type { TabScreenProps } from '../../navigation/routes';
-import { selectSuggestions } from '../../store/selectors/home';
+import { selectSuggestions, selectUpcomingHolidays } from '../../store/selectors/home';
 import { selectBalance } from '../../store/selectors/leave';
 import { space } from '../../theme/tokens';
 import { PlanYearLink } from './PlanYearLink';
@@ -24,6 +24,7 @@ import { SuggestionCard } from './SuggestionCard';
 export function BreaksScreen({ navigation, route }: TabScreenProps<'Breaks'>): ReactNode {
   const suggestions = useAppSelector(selectSuggestions);
   const { year, remaining } = useAppSelector(selectBalance);
+  const hasHolidays = useAppSelector(selectUpcomingHolidays).length > 0;
   const padding = usePagePadding();
   const size = route.params?.size;
   const caption =
@@ -52,7 +53,7 @@ export function BreaksScreen({ navigation, route }: TabScreenProps<'Breaks'>): R
   );
 
   const empty = size ? (
-    <EmptyState
+    <PictureCard
       imageKey="empty-breaks"
       title="None of that length"
       text="Your balance or your trips leave no room for one.">
@@ -61,23 +62,28 @@ export function BreaksScreen({ navigation, route }: TabScreenProps<'Breaks'>): R
         compact
         onPress={() => navigation.setParams({ size: undefined })}
       />
-    </EmptyState>
+    </PictureCard>
   ) : (
-    <EmptyState
+    <PictureCard
       imageKey="empty-breaks"
       title="No breaks to suggest"
-      text="No coming holiday can be stretched with the days you have.">
+      text={
+        hasHolidays
+          ? 'Your balance or your trips leave no coming holiday to stretch.'
+          : 'No holidays are listed for your next 12 months.'
+      }>
       <PillButton
         label="Pick your own dates"
         compact
         onPress={() => navigation.navigate('Calendar')}
       />
-    </EmptyState>
+    </PictureCard>
   );
 
   return (
     <Page header={<PageHeader title="Breaks for you" caption={caption} />}>
       <FlashList
+        key={route.params?.visit}
         data={size ? cardsOfSize(suggestions, size) : suggestions.cards}
         renderItem={({ item }) => <SuggestionCard card={item} />}
         keyExtractor={card => card.id}

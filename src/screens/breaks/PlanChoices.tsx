@@ -49,7 +49,7 @@ export function PlanChoices({ planner }: { planner: Planner }): ReactNode {
           title="Must-work dates"
           caption={mustWork.map(({ label }) => label).join(', ') || 'none this year'}
           onPress={() => {
-            choose({});
+            planner.planAgain();
             navigation.navigate('MustWorkList');
           }}
         />

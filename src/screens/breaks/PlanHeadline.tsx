@@ -4,15 +4,18 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Headline } from '../../components/Headline';
 import { PillButton } from '../../components/PillButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAppSelector } from '../../hooks/store';
 import { roundDays } from '../../lib/leave/amounts';
 import { countOf } from '../../lib/text/plural';
+import { selectDateWords } from '../../store/selectors/leave';
 import { STYLE_WORDS } from './planStyles';
 import type { Planner } from './usePlanner';
 
 function whyImpossible({ plan, choices, year, available, daysToSpend }: Planner): string {
   const { name, needs } = STYLE_WORDS[choices.style];
   if (plan.daysNeeded === undefined) {
-    return `${name} needs free dates for ${needs}, and ${year.name} has none left.`;
+    return `No free dates left in ${year.name} make ${needs}.`;
   }
   const need = `${name} needs at least ${countOf(plan.daysNeeded, 'day')} for ${needs}`;
   if (plan.daysNeeded <= daysToSpend) {
@@ -31,11 +34,13 @@ function Result({ planner }: { planner: Planner }): ReactNode {
     STYLE_WORDS[planner.choices.style].rule,
     rescuedDays > 0 && `saves ${rescuedDays} expiring`,
     unspent > 0 && `${unspent} unspent`,
+    breaks.at(-1)?.endDate === planner.year.endDate && 'counted to the year’s end',
   ];
-  const becomes = cost === 1 ? 'becomes' : 'become';
+  const headline = `${countOf(cost, 'day')} ${cost === 1 ? 'becomes' : 'become'} ${daysOff} days off`;
+  useAnnouncement(headline, { onlyChanges: true });
   return (
-    <View aria-live="polite">
-      <Headline>{`${countOf(cost, 'day')} ${becomes} ${daysOff} days off`}</Headline>
+    <View>
+      <Headline>{headline}</Headline>
       <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
     </View>
   );
@@ -43,13 +48,21 @@ function Result({ planner }: { planner: Planner }): ReactNode {
 
 /** What the plan achieves, or what its style would need. */
 export function PlanHeadline({ planner }: { planner: Planner }): ReactNode {
+  const words = useAppSelector(selectDateWords);
   const { dropped } = planner.choices;
+  const { stillExpiring } = planner.plan;
   return (
     <>
       {planner.breaks.length > 0 ? (
         <Result planner={planner} />
       ) : (
         <Banner icon="information-outline" text={whyImpossible(planner)} />
+      )}
+      {stillExpiring && planner.breaks.length > 0 && (
+        <Banner
+          icon="timer-sand"
+          text={`This plan lets ${countOf(stillExpiring.days, 'day')} expire on ${words.day(stillExpiring.date)}. Another style may use more.`}
+        />
       )}
       {dropped.length > 0 && (
         <PillButton

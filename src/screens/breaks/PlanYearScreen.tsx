@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Inline } from '../../components/Inline';
 import { Page, usePagePadding } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
@@ -40,7 +40,8 @@ export function PlanYearScreen({ navigation }: RootScreenProps<'PlanYear'>): Rea
       <PlanHeadline planner={planner} />
       <YearGrid
         year={year}
-        trips={[...trips, ...waiting.map(({ idea }) => planFor(idea))]}
+        trips={trips}
+        proposed={waiting.map(({ idea }) => planFor(idea))}
         onPressMonth={scrollToMonth}
       />
     </View>
@@ -73,6 +74,7 @@ export function PlanYearScreen({ navigation }: RootScreenProps<'PlanYear'>): Rea
         data={breaks}
         keyExtractor={({ found }) => found.startDate}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={top}

@@ -15,7 +15,7 @@ import { planFor, type TripIdea } from '../../lib/trips/newTrip';
 import { selectLedger, selectToday } from '../../store/selectors/leave';
 import { plannerChanged, type PlannerChoices } from '../../store/slices/planner';
 import { tripDeleted } from '../../store/slices/trips';
-import { commit } from '../../store/thunks/commit';
+import { commit, writeNow } from '../../store/thunks/commit';
 import { saveTrip } from '../../store/thunks/trips';
 
 export interface PlannedBreak {
@@ -36,6 +36,8 @@ export interface Planner {
   plan: YearPlan;
   breaks: PlannedBreak[];
   choose(change: Partial<PlannerChoices>): void;
+  /** Counts the breaks added so far as booked, and plans the rest around them. */
+  planAgain(): void;
   add(breaks: PlannedBreak[]): void;
   undo(breaks: PlannedBreak[]): void;
 }
@@ -69,10 +71,14 @@ export function usePlanner(): Planner {
     tripId: ledger.trips.find(trip => trip.startDate === found.startDate)?.id,
   }));
 
-  function choose(change: Partial<PlannerChoices>): void {
-    dispatch(plannerChanged(change));
+  function planAgain(): void {
     setAddedIds([]);
     setTyped(undefined);
+  }
+
+  function choose(change: Partial<PlannerChoices>): void {
+    dispatch(plannerChanged(change));
+    planAgain();
   }
 
   function typeBudget(value: string): void {
@@ -93,7 +99,7 @@ export function usePlanner(): Planner {
     const tripIds = results.flatMap(result => ('tripId' in result ? [result.tripId] : []));
     if (tripIds.length > 0) {
       setAddedIds(earlier => [...earlier, ...tripIds]);
-      dispatch(commit([], `${countOf(tripIds.length, 'trip')} added`));
+      dispatch(writeNow(`${countOf(tripIds.length, 'trip')} added`));
     }
   }
 
@@ -113,6 +119,7 @@ export function usePlanner(): Planner {
     plan,
     breaks,
     choose,
+    planAgain,
     add,
     undo,
   };

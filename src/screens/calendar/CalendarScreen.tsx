@@ -7,9 +7,9 @@ import { RoundButton } from '../../components/RoundButton';
 import { Segments } from '../../components/Segments';
 import { YearSwitcher } from '../../features/YearSwitcher';
 import { useAppSelector } from '../../hooks/store';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShownYear } from '../../hooks/useShownYear';
-import type { IsoDate, IsoMonth } from '../../lib/dates/dates';
-import { wholeMonth } from '../../lib/dates/spans';
+import { type DateSpan, type IsoMonth, monthOf } from '../../lib/dates/dates';
 import { balanceOn, remainingWords } from '../../lib/leave/balance';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLedger, selectToday } from '../../store/selectors/leave';
@@ -23,23 +23,28 @@ const VIEWS = { year: 'Year', months: 'Months' };
 interface Shown {
   view: keyof typeof VIEWS;
   /** Where the Months view opens. */
-  date?: IsoDate;
+  month?: IsoMonth;
+}
+
+function monthsAt({ startDate }: DateSpan): Shown {
+  return { view: 'months', month: monthOf(startDate) };
 }
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactNode {
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
   const [year, showYearOf] = useShownYear();
-  const [shown, setShown] = useState<Shown>({ view: 'year' });
-  const { idea, awaitsEnd, tapDay, select } = useSelection();
   const preview = route.params?.idea;
+  const [shown, setShown] = useState<Shown>(preview ? monthsAt(preview) : { view: 'year' });
+  const { idea, awaitsEnd, tapDay, select } = useSelection();
+  const isShortScreen = useIsShortScreen();
   const hasSheet = idea !== undefined;
 
   useLayoutEffect(() => {
     if (preview) {
       select(preview);
       showYearOf(preview.startDate);
-      setShown({ view: 'months', date: preview.startDate });
+      setShown(monthsAt(preview));
       navigation.setParams({ idea: undefined });
     }
   }, [preview, select, showYearOf, navigation]);
@@ -49,27 +54,33 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   }, [hasSheet, navigation]);
 
   function openMonth(month: IsoMonth): void {
-    setShown({ view: 'months', date: wholeMonth(month).startDate });
+    setShown({ view: 'months', month });
   }
 
   const { remaining } = balanceOn(ledger.accountFor(year), today);
   const openHolidays = (): void => navigation.navigate('MyHolidays', { date: year.startDate });
   const header = (
     <>
-      <PageHeader
-        title="Calendar"
-        caption={`${year.name} · ${remainingWords(remaining)}`}
-        action={
-          <RoundButton icon="office-building-outline" label="My holidays" onPress={openHolidays} />
-        }
-      />
+      {!(hasSheet && isShortScreen) && (
+        <PageHeader
+          title="Calendar"
+          caption={`${year.name} · ${remainingWords(remaining)}`}
+          action={
+            <RoundButton
+              icon="office-building-outline"
+              label="My holidays"
+              onPress={openHolidays}
+            />
+          }
+        />
+      )}
       <Inline>
         <Stretch>
           <Segments
             label="View"
             options={VIEWS}
             value={shown.view}
-            onChange={view => setShown({ view, date: idea?.startDate })}
+            onChange={view => setShown({ view, month: idea && monthOf(idea.startDate) })}
           />
         </Stretch>
         <YearSwitcher year={year} onChange={showYearOf} />
@@ -84,9 +95,9 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           <YearView year={year} idea={idea} onPressMonth={openMonth} />
         ) : (
           <MonthsView
-            key={year.startDate}
+            key={`${year.name} ${shown.month}`}
             year={year}
-            focus={shown}
+            firstMonth={shown.month}
             idea={idea}
             onTapDay={tapDay}
           />

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Inline } from '../../components/Inline';
 import { PillButton } from '../../components/PillButton';
 import { Sheet } from '../../components/Sheet';
+import { useServices } from '../../context/ServicesContext';
 import { RefusalNote } from '../../features/trips/RefusalNote';
 import { useSaveTrip } from '../../features/trips/useSaveTrip';
 import { useAppSelector } from '../../hooks/store';
@@ -13,7 +15,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { unique } from '../../lib/collections';
 import { lengthOf } from '../../lib/dates/spans';
 import { notesOn } from '../../lib/leave/dayMarks';
-import { occasionOf } from '../../lib/leave/holidayNames';
+import { occasionOf, withoutObserved } from '../../lib/leave/holidayNames';
 import { countOf } from '../../lib/text/plural';
 import { planFor, type TripIdea } from '../../lib/trips/newTrip';
 import { quoteTrip } from '../../lib/trips/quote';
@@ -39,10 +41,19 @@ export function CostSheet({ idea, awaitsEnd, onChange }: CostSheetProps): ReactN
   const close = (): void => onChange(undefined);
   useAndroidBack(close);
 
+  // A screen reader would otherwise have every later day to pass before it reached the sheet.
+  const { systemUi } = useServices();
+  const addButton = useRef<View>(null);
+  useEffect(() => {
+    if (!awaitsEnd && addButton.current) {
+      systemUi.moveScreenReaderTo(addButton.current);
+    }
+  }, [awaitsEnd, systemUi]);
+
   const days = context.ledger.calendar.daysIn(idea);
   const plan = planFor({ ...idea, name: place?.name ?? idea.name ?? occasionOf(days) });
   const quote = quoteTrip(plan, context);
-  const notes = unique(days.flatMap(notesOn));
+  const notes = unique(days.flatMap(notesOn).map(withoutObserved));
 
   async function add(): Promise<void> {
     if (await saveTrip(plan)) {
@@ -50,8 +61,23 @@ export function CostSheet({ idea, awaitsEnd, onChange }: CostSheetProps): ReactN
     }
   }
 
+  const footer = (
+    <>
+      <RefusalNote refusal={quote.refusal} />
+      <Inline>
+        <PillButton
+          label="Where to go"
+          tone="accent"
+          onPress={() => openTab({ screen: 'Explore', params: { idea } })}
+        />
+        <PillButton ref={addButton} label="Add trip" onPress={() => oneAtATime(add)} />
+      </Inline>
+    </>
+  );
+
   return (
     <Sheet
+      footer={footer}
       title={`${countOf(lengthOf(idea), 'day')} off`}
       caption={quoteWords(quote, context.today)}
       onClose={close}>
@@ -75,15 +101,6 @@ export function CostSheet({ idea, awaitsEnd, onChange }: CostSheetProps): ReactN
         idea={idea}
         onChange={onChange}
       />
-      <RefusalNote refusal={quote.refusal} />
-      <Inline>
-        <PillButton
-          label="Where to go"
-          tone="accent"
-          onPress={() => openTab({ screen: 'Explore', params: { idea } })}
-        />
-        <PillButton label="Add trip" onPress={() => oneAtATime(add)} />
-      </Inline>
     </Sheet>
   );
 }

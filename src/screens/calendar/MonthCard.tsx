@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { MonthGrid, monthGridHeight } from '../../components/MonthGrid';
+import { MonthGrid, monthGridHeight, weekTopInGrid } from '../../components/MonthGrid';
 import { Panel } from '../../components/Panel';
 import { useAppSelector } from '../../hooks/store';
 import type { IsoDate, IsoMonth } from '../../lib/dates/dates';
@@ -74,6 +74,10 @@ export const MonthCard = memo(function Month({
 
 export function monthCardHeight(month: IsoMonth, firstWeekday: number): number {
   return 2 * space.sm + TITLE_HEIGHT + monthGridHeight(month, firstWeekday) + space.cardGap;
+}
+
+export function weekTopInCard(date: IsoDate, firstWeekday: number): number {
+  return space.sm + TITLE_HEIGHT + weekTopInGrid(date, firstWeekday);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { FlatList } from 'react-native';
-import { weekOffset } from '../../components/MonthGrid';
+import { DAY_HEIGHT } from '../../components/MonthGrid';
 import { usePagePadding } from '../../components/Page';
 import { useAppSelector } from '../../hooks/store';
 import { addDays, type IsoDate, type IsoMonth, monthOf, monthsIn } from '../../lib/dates/dates';
@@ -9,12 +9,13 @@ import { entryDateIn, type LeaveYear } from '../../lib/leave/leaveYear';
 import { MAX_SPAN_DAYS } from '../../lib/records/fields';
 import type { TripIdea } from '../../lib/trips/newTrip';
 import { selectConventions, selectSelectableDates, selectToday } from '../../store/selectors/leave';
-import { MonthCard, monthCardHeight } from './MonthCard';
+import { MonthCard, monthCardHeight, weekTopInCard } from './MonthCard';
+import { type Band, useKeepInView } from './useKeepInView';
 
 interface MonthsViewProps {
   year: LeaveYear;
-  /** The list scrolls to its date whenever this is a new object. */
-  focus: { date?: IsoDate };
+  /** The month that it opens on, if that is in the year. */
+  firstMonth?: IsoMonth;
   idea?: TripIdea;
   onTapDay(date: IsoDate): void;
 }
@@ -32,12 +33,11 @@ function selectionSeenFrom(month: IsoMonth, idea?: TripIdea): { from?: IsoDate; 
 }
 
 /** The year's months in a scrolling list. It runs on a little, for trips that cross the year's end. */
-export function MonthsView({ year, focus, idea, onTapDay }: MonthsViewProps): ReactNode {
+export function MonthsView({ year, firstMonth, idea, onTapDay }: MonthsViewProps): ReactNode {
   const today = useAppSelector(selectToday);
   const bounds = useAppSelector(selectSelectableDates);
   const { firstWeekday } = useAppSelector(selectConventions);
   const padding = usePagePadding();
-  const list = useRef<FlatList<IsoMonth>>(null);
 
   const months = useMemo(
     () =>
@@ -48,29 +48,28 @@ export function MonthsView({ year, focus, idea, onTapDay }: MonthsViewProps): Re
   const topOf = (index: number): number =>
     heights.slice(0, index).reduce((sum, height) => sum + height, 0);
 
-  const isFocusListed = focus.date !== undefined && overlaps(year, wholeMonth(monthOf(focus.date)));
-  const focusDate = (isFocusListed && focus.date) || entryDateIn(year, today);
-  const focusIndex = months.indexOf(monthOf(focusDate));
+  const weekTop = (date: IsoDate): number =>
+    topOf(months.indexOf(monthOf(date))) + weekTopInCard(date, firstWeekday);
 
-  // Under the cost sheet only a few weeks show, so the selection's own week comes into view.
-  const offset = topOf(focusIndex) + (idea ? weekOffset(focusDate, firstWeekday) : 0);
-  const [firstOffset] = useState({ x: 0, y: offset });
-  const scrollToFocus = useEffectEvent(() => {
-    list.current?.scrollToOffset({ offset, animated: false });
-  });
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => scrollToFocus());
-    return () => cancelAnimationFrame(frame);
-  }, [focus]);
+  /** The selection's weeks, and the one after for its end to move into. */
+  function bandOf({ startDate, endDate }: TripIdea): Band | undefined {
+    const isListed = [startDate, endDate].every(date => months.includes(monthOf(date)));
+    return isListed
+      ? { top: weekTop(startDate), bottom: weekTop(endDate) + 2 * DAY_HEIGHT }
+      : undefined;
+  }
+
+  const opensInYear = firstMonth !== undefined && overlaps(year, wholeMonth(firstMonth));
+  const firstIndex = months.indexOf(opensInYear ? firstMonth : monthOf(entryDateIn(year, today)));
+  const keepInView = useKeepInView<IsoMonth>(idea && bandOf(idea), topOf(firstIndex));
 
   return (
     <FlatList
-      ref={list}
+      {...keepInView}
       data={months}
       keyExtractor={month => month}
       getItemLayout={(_, index) => ({ index, length: heights[index], offset: topOf(index) })}
-      initialScrollIndex={focusIndex}
-      contentOffset={firstOffset}
+      initialScrollIndex={firstIndex}
       initialNumToRender={2}
       windowSize={3}
       contentContainerStyle={padding}

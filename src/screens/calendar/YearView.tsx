@@ -27,7 +27,8 @@ export function YearView({ year, idea, onPressMonth }: YearViewProps): ReactNode
       <HolidayDataWarning year={year} />
       <YearGrid
         year={year}
-        trips={idea ? [...trips, planFor(idea)] : trips}
+        trips={trips}
+        proposed={idea && [planFor(idea)]}
         onPressMonth={onPressMonth}
       />
       {!calendar.hasHolidayData(nextYear) && (

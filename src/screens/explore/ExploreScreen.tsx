@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChipScroller, ChoiceChip } from '../../components/ChoiceChip';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { Page, usePagePadding } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
@@ -28,6 +28,7 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<'Explore'>):
   const trips = useAppSelector(selectTrips);
   const padding = usePagePadding();
   const list = useRef<FlashListRef<Listing>>(null);
+  const chips = useRef<ScrollView>(null);
 
   // Dates brought from "Where to go" are kept until they become a trip.
   const brought = route.params?.idea;
@@ -37,6 +38,7 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<'Explore'>):
 
   useEffect(() => {
     list.current?.scrollToTop();
+    chips.current?.scrollTo({ x: 0 });
   }, [query, filters]);
 
   const openPlace = useCallback(
@@ -51,7 +53,7 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<'Explore'>):
         caption={`${countOf(listings.length, 'place')} from ${home.name}`}
       />
       <SearchField label="Search places" value={query} onChange={setQuery} />
-      <ChipScroller>
+      <ChipScroller ref={chips}>
         {idea && (
           <ChoiceChip
             label={words.span(idea)}
@@ -71,12 +73,16 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<'Explore'>):
       {nameMatches === 0 ? (
         <LookUpOffer key={query} name={query.trim()} onFound={openPlace} />
       ) : (
-        <EmptyState
+        <PictureCard
           imageKey="empty-search"
           title="Nothing fits"
-          text={`Your filters hide ${countOf(nameMatches, 'place')}.`}>
+          text={
+            filters.savedOnly
+              ? 'Tap the heart on a place to save it.'
+              : `Your filters hide ${countOf(nameMatches, 'place')}.`
+          }>
           <PillButton label="Clear filters" compact onPress={() => setFilters({})} />
-        </EmptyState>
+        </PictureCard>
       )}
     </View>
   );
@@ -90,6 +96,7 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<'Explore'>):
         keyExtractor={({ place }) => place.id}
         renderItem={({ item }) => <PlaceCard listing={item} month={month} onOpen={openPlace} />}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...padding, paddingHorizontal: space.gutter - CARD_MARGIN }}
         ListHeaderComponent={<RequestField style={styles.wide} onRead={setFilters} />}

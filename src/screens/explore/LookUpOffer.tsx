@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { Problem } from '../../components/Field';
+import { PictureCard } from '../../components/PictureCard';
+import { Problem } from '../../components/Problem';
 import { PillButton } from '../../components/PillButton';
 import { useAppDispatch } from '../../hooks/store';
 import { lookUpPlace } from '../../store/thunks/lookUpPlace';
@@ -31,7 +31,9 @@ export function LookUpOffer({ name, onFound }: LookUpOfferProps): ReactNode {
   }
 
   return (
-    <EmptyState title="Not one of ours yet" text="Looking it up sends this name, and nothing else.">
+    <PictureCard
+      title="Not one of ours yet"
+      text="Looking it up sends this name, and nothing else.">
       <PillButton
         label={isLooking ? 'Looking…' : `Look up ${name}`}
         compact
@@ -39,6 +41,6 @@ export function LookUpOffer({ name, onFound }: LookUpOfferProps): ReactNode {
         onPress={lookUp}
       />
       {problem !== undefined && <Problem>{problem}</Problem>}
-    </EmptyState>
+    </PictureCard>
   );
 }

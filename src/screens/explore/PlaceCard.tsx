@@ -39,7 +39,7 @@ export const PlaceCard = memo(function Card({ listing, month, onOpen }: PlaceCar
         style={styles.card}>
         <Picture imageKey={place.imageKey} aspectRatio={4 / 3} style={styles.picture} />
         <View style={styles.words}>
-          <AppText variant="heading" boxed>
+          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
             {place.name}
           </AppText>
           <AppText variant="caption">{country}</AppText>

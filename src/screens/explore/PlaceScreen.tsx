@@ -10,7 +10,7 @@ import { countryName } from '../../data/countries';
 import { useAppSelector, useAppStore } from '../../hooks/store';
 import { useOpenFlights } from '../../hooks/useOpenFlights';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { cheapestStay } from '../../lib/places/cheapestStay';
+import { cheapestStay, shortestStay } from '../../lib/places/cheapestStay';
 import { BREAK_TYPE_NAMES } from '../../lib/places/placeWords';
 import { estimateRoute } from '../../lib/places/routeEstimate';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -43,7 +43,13 @@ export function PlaceScreen({ navigation, route }: RootScreenProps<'Place'>): Re
 
   const planTrip = (): void => {
     const bestMonths = month && place.bestMonths.includes(month) ? [month] : place.bestMonths;
-    const dates = idea ?? cheapestStay({ ...place, bestMonths }, ledger, today);
+    const dates =
+      idea ??
+      cheapestStay(
+        { ...place, bestMonths, stayDaysMin: shortestStay(place, estimate) },
+        ledger,
+        today,
+      );
     if (dates) {
       openTab({ screen: 'Calendar', params: { idea: { ...dates, placeId } } });
     } else {

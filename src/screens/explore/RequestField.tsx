@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Problem } from '../../components/Field';
+import { Problem } from '../../components/Problem';
 import { SearchField } from '../../components/SearchField';
 import { useServices } from '../../context/ServicesContext';
 import { useOneAtATime } from '../../hooks/useOneAtATime';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -18,7 +18,7 @@ export function MustWorkListScreen({ navigation }: RootScreenProps<'MustWorkList
       caption="no break will use them"
       footer={<PillButton label="Add dates" onPress={() => navigation.navigate('MustWork', {})} />}>
       {spans.length === 0 ? (
-        <EmptyState
+        <PictureCard
           imageKey="empty-company"
           title="Nothing ties you down"
           text="Add a launch or a year-end close, and plans and suggestions will keep clear of it."

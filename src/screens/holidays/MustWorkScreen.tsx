@@ -1,7 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/TextField';
-import { DetailPage, FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
 import { SpanFields } from '../../features/SpanFields';
 import { useAppSelector } from '../../hooks/store';
 import { useChange } from '../../hooks/useChange';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { PillButton } from '../../components/PillButton';
 import { Section } from '../../components/Section';
 import { DetailPage } from '../../features/DetailPage';
@@ -32,7 +32,7 @@ export function MyHolidaysScreen({ navigation, route }: RootScreenProps<'MyHolid
       <YearSwitcher year={year} onChange={showYearOf} />
       <HolidayDataWarning year={year} />
       {holidays.length === 0 ? (
-        <EmptyState
+        <PictureCard
           imageKey="empty-company"
           title="No holidays this year"
           text="Add any days that your employer gives you."

@@ -38,10 +38,10 @@ function wordingFor({ kind, year, remainder }: CarryOverQuestion, context: Quote
       };
     case 'overdrawn':
       return {
-        title: `Take it from ${year.name}?`,
+        title: `Deduct it from ${year.name}?`,
         text: `${lastYear}.`,
-        accept: `Take off ${countOf(-remainder, 'day')}`,
-        decline: 'Leave it',
+        accept: `Deduct ${countOf(-remainder, 'day')}`,
+        decline: 'Don’t deduct',
       };
     case 'lower':
       return {

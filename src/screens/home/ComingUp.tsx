@@ -17,15 +17,13 @@ export function ComingUp(): ReactNode {
   const holidays = useAppSelector(selectUpcomingHolidays);
   const { calendar, trips } = useAppSelector(selectLedger);
   const words = useAppSelector(selectDateWords);
-  if (holidays.length === 0) {
-    return null;
-  }
   return (
     <Section title="Coming up">
+      {holidays.length === 0 && <Row title="No holidays listed" caption="in the next 12 months" />}
       {holidays.map(({ name, days: [day], isEstimate, card }) => {
         const idea = card && ideaFor(card.best.break, card.holidays);
         const trip = trips.find(other => holds(other, day.date));
-        const plainCaption = trip ? `during ${trip.name}` : `on a ${weekdayName(day.weekday)}`;
+        const plainCaption = trip ? 'you’re away' : `on a ${weekdayName(day.weekday)}`;
         return (
           <Row
             key={day.date}

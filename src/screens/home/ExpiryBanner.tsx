@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { useAppSelector } from '../../hooks/store';
@@ -12,7 +13,7 @@ export function ExpiryBanner(): ReactNode {
   const warning = useAppSelector(selectExpiryWarning);
   const { answersWarning } = useAppSelector(selectSuggestions);
   const words = useAppSelector(selectDateWords);
-  const openBreaks = (): void => openTab({ screen: 'Breaks', params: { size: undefined } });
+  const openBreaks = (): void => openTab({ screen: 'Breaks', params: { visit: nanoid() } });
   return (
     warning && (
       <Banner

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { ScrollPage } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
@@ -35,7 +35,7 @@ export function RecoveryScreen({ onReadAgain }: RecoveryScreenProps): ReactNode 
   return (
     <ScrollPage
       header={<PageHeader title="Something’s wrong" caption="nothing has been changed" />}>
-      <EmptyState imageKey="recovery" title={`Longaway can’t read ${what}`} text={advice} />
+      <PictureCard imageKey="recovery" title={`Longaway can’t read ${what}`} text={advice} />
       <PillButton label="Try again" onPress={onReadAgain} />
       <PillButton
         label="Save the unreadable data"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { PillButton } from '../../components/PillButton';
 import { DetailPage } from '../../features/DetailPage';
 import { RestoreButton } from '../../features/RestoreButton';
@@ -12,7 +12,7 @@ export function BackupScreen(): ReactNode {
   const oneAtATime = useOneAtATime();
   return (
     <DetailPage title="Backup">
-      <EmptyState
+      <PictureCard
         imageKey="recovery"
         title="Take it to your next phone"
         text="Your leave is only on this phone, not in its cloud backup. A backup is one file with your settings, trips and holidays. Save it wherever you like."

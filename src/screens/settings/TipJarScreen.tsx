@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { PillButton } from '../../components/PillButton';
 import { DetailPage } from '../../features/DetailPage';
 import { TIP_PRODUCTS, type TipProduct } from '../../services/billing';
@@ -16,7 +16,7 @@ export function TipJarScreen(): ReactNode {
   const shop = useShop();
   return (
     <DetailPage title="Tip jar">
-      <EmptyState
+      <PictureCard
         imageKey="tip-jar"
         title="Got a longer break out of it?"
         text="Longaway has no ads and sells no data. A tip unlocks nothing; it helps us keep going."

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { WeekdaysField } from '../../components/WeekdaysField';
-import { DetailPage, FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
 import { useAppSelector } from '../../hooks/store';
 import { useChange } from '../../hooks/useChange';
 import { useEditor } from '../../hooks/useEditor';

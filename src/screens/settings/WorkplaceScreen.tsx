@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { DetailPage, FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
 import { CountryField } from '../../features/profile/CountryField';
 import { RegionField } from '../../features/profile/RegionField';
 import { workplaceChoiceSchema, workplaceWords } from '../../features/profile/workplace';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
-import { DetailPage, FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
 import { YearStartField } from '../../features/profile/YearStartField';
 import { useAppSelector } from '../../hooks/store';
 import { useChange } from '../../hooks/useChange';

@@ -8,7 +8,9 @@ import { Picture } from '../../components/Picture';
 import { PillButton } from '../../components/PillButton';
 import { RoundButton } from '../../components/RoundButton';
 import { Surface } from '../../components/Surface';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { corners, space } from '../../theme/tokens';
 import { QUESTIONS } from './questions';
 import { StepFields } from './StepFields';
@@ -19,7 +21,9 @@ export function SetupScreen(): ReactNode {
   const setup = useSetup();
   const { step, steps, back } = setup;
   const position = steps.indexOf(step) + 1;
+  const isShortScreen = useIsShortScreen();
   useAndroidBack(back);
+  useAnnouncement(QUESTIONS[step].title, { onlyChanges: true });
 
   const footer = (
     <>
@@ -41,7 +45,10 @@ export function SetupScreen(): ReactNode {
 
   return (
     <ScrollPage key={step} footer={footer}>
-      <Picture imageKey={`setup-${step}`} aspectRatio={1.7} style={styles.picture}>
+      <Picture
+        imageKey={`setup-${step}`}
+        aspectRatio={isShortScreen ? 3.2 : 1.7}
+        style={styles.picture}>
         <Inline style={styles.back}>
           {back && <RoundButton icon="arrow-left" label="Back" onPress={back} />}
         </Inline>

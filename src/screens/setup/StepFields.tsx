@@ -28,11 +28,17 @@ export function StepFields({ setup }: { setup: Setup }): ReactNode {
         </>
       );
     case 'region':
-      return <RegionField countryCode={answers.countryCode} {...field('regionCode')} />;
+      return (
+        <RegionField
+          countryCode={answers.countryCode}
+          {...field('regionCode')}
+          onChange={setup.chooseRegion}
+        />
+      );
     case 'week':
       return <WeekdaysField firstWeekday={firstWeekday} {...field('workingWeekdays')} />;
     case 'year':
-      return <YearStartField {...field('yearStart')} />;
+      return <YearStartField {...field('yearStart')} onChange={setup.chooseYearStart} />;
     case 'allowance':
       return (
         <>

@@ -30,7 +30,7 @@ export const QUESTIONS: Record<SetupStep, Question> = {
   },
   allowance: {
     title: 'How much leave do you get',
-    help: 'Leave out public holidays. If you have taken some this leave year, say how much.',
+    help: 'Don’t count public holidays. Add any leave that you have used this year.',
     answers: ['allowanceDays', 'alreadyUsedDays'],
   },
   'carry-over': {

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import type { Input } from '../../components/Field';
 import { useServices } from '../../context/ServicesContext';
-import { searchHomeCities } from '../../data/cities';
+import { mainCityOf } from '../../data/cities';
 import { conventionsFor } from '../../data/countries';
 import { holidayCountry } from '../../data/holidays';
 import { workplaceChoiceSchema } from '../../features/profile/workplace';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { type IsoDate, isoDate, yearOf } from '../../lib/dates/dates';
+import { leaveYearOf, sameDayIn } from '../../lib/leave/leaveYear';
 import {
+  chosenYearStartSchema,
   finishedSetupSchema,
   profileFrom,
   SETUP_STEPS,
@@ -25,7 +27,10 @@ export interface Setup {
   step: SetupStep;
   answers: SetupAnswers;
   field<Name extends keyof SetupAnswers>(name: Name): Input<SetupAnswers[Name]>;
+  /** These three also bring later answers into line. */
   chooseCountry(countryCode: string): void;
+  chooseRegion(regionCode: string | undefined): void;
+  chooseYearStart(date: IsoDate): void;
   next(): void;
   /** Missing on the first step. */
   back?(): void;
@@ -38,7 +43,7 @@ type CountryAnswers = Pick<
 
 function defaultsFor(code = ''): CountryAnswers {
   const countryCode = holidayCountry(code)?.code;
-  const mainCity = searchHomeCities('', code).find(city => city.countryCode === code);
+  const mainCity = mainCityOf(code);
   const { workingWeekdays } = conventionsFor(code);
   return { countryCode, regionCode: undefined, workingWeekdays, homeAirport: mainCity?.airport };
 }
@@ -89,13 +94,20 @@ export function useSetup(): Setup {
     field: name => ({
       value: answers[name],
       error: step === refusedStep ? problemWith(name) : undefined,
-      // An expiry date belongs to the leave year it was chosen in.
-      onChange: value =>
-        answer(
-          name === 'yearStart' ? { [name]: value, carryOverExpiry: undefined } : { [name]: value },
-        ),
+      onChange: value => answer({ [name]: value }),
     }),
     chooseCountry: code => answer(code === answers.countryCode ? {} : defaultsFor(code)),
+    chooseRegion(regionCode) {
+      const homeAirport = mainCityOf(answers.countryCode, regionCode)?.airport;
+      answer({ regionCode, homeAirport: homeAirport ?? answers.homeAirport });
+    },
+    chooseYearStart(yearStart) {
+      const start = chosenYearStartSchema.safeParse(yearStart).data;
+      const expiry = answers.carryOverExpiry;
+      const carryOverExpiry =
+        start && expiry ? sameDayIn(leaveYearOf(today, start), expiry) : expiry;
+      answer({ yearStart, carryOverExpiry });
+    },
     back: index > 0 ? () => goTo(steps[index - 1]) : undefined,
     next() {
       if (QUESTIONS[step].answers.some(problemWith)) {

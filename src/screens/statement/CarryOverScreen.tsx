@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { DetailPage, FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
 import { CarryOverFields } from '../../features/profile/CarryOverFields';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useEditor } from '../../hooks/useEditor';

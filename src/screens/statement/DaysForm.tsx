@@ -2,11 +2,11 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { DaysField } from '../../components/DaysField';
-import { DetailPage, FormActions } from '../../features/DetailPage';
-import { useAppDispatch } from '../../hooks/store';
+import { FormActions } from '../../components/FormActions';
+import { DetailPage } from '../../features/DetailPage';
+import { useChange } from '../../hooks/useChange';
 import { useEditor } from '../../hooks/useEditor';
 import { typedDaysSchema } from '../../lib/records/typedDays';
-import { commit } from '../../store/thunks/commit';
 
 const schema = z.object({ days: typedDaysSchema });
 
@@ -20,11 +20,11 @@ interface DaysFormProps {
 
 /** A screen that edits one amount of days. */
 export function DaysForm({ title, label, help, days, actionFor }: DaysFormProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const change = useChange();
   const { field, submit } = useEditor(schema, { days: String(days) });
 
-  function save(entered: z.output<typeof schema>): void {
-    dispatch(commit([actionFor(entered.days)]));
+  function save(entered: z.output<typeof schema>): Promise<boolean> {
+    return change.apply(actionFor(entered.days));
   }
 
   return (

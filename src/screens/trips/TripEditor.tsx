@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Hero } from '../../components/Hero';
 import { OnOff } from '../../components/OnOff';
@@ -7,7 +8,8 @@ import { ScrollPage } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
-import { FormActions } from '../../features/DetailPage';
+import { FormActions } from '../../components/FormActions';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { SpanFields } from '../../features/SpanFields';
 import { RefusalNote } from '../../features/trips/RefusalNote';
 import { useSaveTrip } from '../../features/trips/useSaveTrip';
@@ -19,7 +21,7 @@ import { type Trip, tripPlanSchema } from '../../lib/records/trip';
 import { planFor } from '../../lib/trips/newTrip';
 import { quoteTrip } from '../../lib/trips/quote';
 import { quoteWords } from '../../lib/trips/quoteWords';
-import { selectQuoteContext } from '../../store/selectors/leave';
+import { selectQuoteContext, selectTripById } from '../../store/selectors/leave';
 import { selectPlaceSummary, selectTripImageKey } from '../../store/selectors/places';
 import { DayPortions } from './DayPortions';
 import { PlaceField } from './PlaceField';
@@ -47,7 +49,12 @@ export function TripEditor({ saved, destination }: TripEditorProps): ReactNode {
   const { values: plan, field, submit, finish } = useEditor(tripPlanSchema, saved ?? blank);
   const place = useAppSelector(state => selectPlaceSummary(state, plan.placeId));
 
-  const quote = quoteTrip(plan, context, saved);
+  // A new trip has its id from the start, so that once saved it is not priced against itself.
+  const [tripId] = useState(() => saved?.id ?? nanoid());
+  const stored = useAppSelector(state => selectTripById(state, tripId));
+  const quote = quoteTrip(plan, context, stored);
+  const costs = quoteWords(quote, context.today);
+  useAnnouncement(costs, { onlyChanges: true });
   const datesProblem = quote.refusal?.about === 'dates' ? quote.refusal.message : undefined;
 
   /** The name follows the place unless the user has written their own. */
@@ -63,14 +70,14 @@ export function TripEditor({ saved, destination }: TripEditorProps): ReactNode {
     <>
       {!datesProblem && (
         <>
-          <AppText variant="caption" color="text" accessibilityLiveRegion="polite" centred>
-            {quoteWords(quote, context.today)}
+          <AppText variant="caption" color="text" centred>
+            {costs}
           </AppText>
           <RefusalNote refusal={quote.refusal} />
         </>
       )}
       <FormActions
-        onSave={() => submit(clean => saveTrip(clean, saved?.id))}
+        onSave={() => submit(clean => saveTrip(clean, tripId))}
         onDelete={saved && (() => finish(() => deleteTrip(saved)))}
       />
     </>

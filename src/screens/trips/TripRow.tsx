@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -43,7 +43,16 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
           tile={<PictureTile imageKey={imageKeyOf(trip)} />}
           title={trip.name}
           caption={dates}
-          trailing={<Badge label={cost} tone={trip.countsAsLeave ? 'accent' : 'sunken'} />}
+          trailing={
+            <View style={styles.cost}>
+              <Badge label={cost} tone={trip.countsAsLeave ? 'accent' : 'sunken'} />
+              {trip.countsAsLeave && (
+                <AppText variant="micro" color="secondary">
+                  of leave
+                </AppText>
+              )}
+            </View>
+          }
           onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
           aria-label={`${trip.name}, ${dates}, ${cost}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
@@ -64,6 +73,7 @@ function renderBin(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs },
+  cost: { alignItems: 'center', gap: 2 },
   bin: {
     width: 80,
     marginLeft: space.sm,

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { DetailPage } from '../../features/DetailPage';
 import { useAppSelector } from '../../hooks/store';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -17,7 +17,7 @@ export function TripScreen({ route }: RootScreenProps<'Trip'>): ReactNode {
   if (tripId && !opened) {
     return (
       <DetailPage title="Trip">
-        <EmptyState imageKey="empty-trips" title="This trip is gone" text="It has been deleted." />
+        <PictureCard imageKey="empty-trips" title="This trip is gone" text="It has been deleted." />
       </DetailPage>
     );
   }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
+import { PictureCard } from '../../components/PictureCard';
 import { Figures } from '../../components/Figures';
 import { Page, usePagePadding } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
@@ -53,7 +53,9 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactNode 
 
   return (
     <Page
-      header={<PageHeader title="Trips" caption={`leave year ${balance.yearName}`} action={add} />}>
+      header={
+        <PageHeader title="Trips" caption={`your leave in ${balance.yearName}`} action={add} />
+      }>
       <FlashList
         data={items}
         renderItem={renderItem}
@@ -67,7 +69,7 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactNode 
           </Panel>
         }
         ListEmptyComponent={
-          <EmptyState
+          <PictureCard
             imageKey="empty-trips"
             title="No trips yet"
             text="Pick your own dates, or see which days buy the longest breaks.">
@@ -82,7 +84,7 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactNode 
               compact
               onPress={() => navigation.navigate('Calendar')}
             />
-          </EmptyState>
+          </PictureCard>
         }
       />
     </Page>

@@ -10,6 +10,7 @@ import { placeLookup } from './placeLookup';
 import { queryParser } from './queryParser';
 import { sharing } from './sharing';
 import { storage } from './storage';
+import { systemUi } from './systemUi';
 import { widgets } from './widgets';
 
 export const phoneServices: Services = {
@@ -24,5 +25,6 @@ export const phoneServices: Services = {
   queryParser,
   sharing,
   storage,
+  systemUi,
   widgets,
 };

@@ -1,4 +1,5 @@
-import type { Break } from './findBreaks';
+import { range } from '../collections';
+import { type Break, cheapestCost, MAX_BREAK_DAYS } from './findBreaks';
 
 interface Search {
   /** In order of their start. */
@@ -33,6 +34,9 @@ export function bestCombination(search: Search): Break[] {
   const { breaks, dayCount, budget, expiring, drawLimit, bigBreakDays = Infinity } = search;
   const step = breaks.some(found => found.cost % 1 !== 0) ? 0.5 : 1;
   const steps = (days: number): number => Math.floor(days / step);
+  const rescueScores = range(0, steps(budget + MAX_BREAK_DAYS)).map(spend =>
+    Math.round(Math.min(spend * step, expiring.days) * RESCUE_SCORE),
+  );
 
   // A break, with the working day after it, leads from its first day to a later one.
   const leadingTo: Break[][] = Array.from({ length: dayCount + 1 }, () => []);
@@ -44,10 +48,8 @@ export function bestCombination(search: Search): Break[] {
     if (from >= expiring.deadline || day < expiring.deadline) {
       return table[from];
     }
-    const inTime = taken ? expiring.costInTime(taken) : 0;
-    return table[from].map((score, spend) =>
-      Math.round(score + Math.min(spend * step + inTime, expiring.days) * RESCUE_SCORE),
-    );
+    const inTime = taken ? steps(expiring.costInTime(taken)) : 0;
+    return table[from].map((score, spend) => score + rescueScores[spend + inTime]);
   }
 
   /**
@@ -70,8 +72,8 @@ export function bestCombination(search: Search): Break[] {
   }
 
   /** The table of all plans or, given that, of the plans that hold a big break. */
-  function fillTable(anyPlans?: Table): Table {
-    const table = [[anyPlans ? NO_PLAN : 0, ...Array<number>(steps(budget)).fill(NO_PLAN)]];
+  function fillTable(mostDays: number, anyPlans?: Table): Table {
+    const table = [[anyPlans ? NO_PLAN : 0, ...Array<number>(steps(mostDays)).fill(NO_PLAN)]];
     for (let day = 1; day <= dayCount; day++) {
       const row = [...rowBefore(table, day)];
       leadingTo[day].forEach((found, index, others) => {
@@ -120,8 +122,10 @@ export function bestCombination(search: Search): Break[] {
     return chosen;
   }
 
-  const allPlans = fillTable();
-  return walkBack(bigBreakDays < Infinity ? fillTable(allPlans) : allPlans);
+  const needsBigBreak = bigBreakDays < Infinity;
+  const keptForIt = needsBigBreak ? (cheapestCost(breaks, bigBreakDays) ?? budget) : 0;
+  const allPlans = fillTable(Math.max(budget - keptForIt, 0));
+  return walkBack(needsBigBreak ? fillTable(budget, allPlans) : allPlans);
 }
 
 /** Raises the row wherever a plan from `before` does better with one more break. Says if any did. */

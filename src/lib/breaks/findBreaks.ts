@@ -66,6 +66,11 @@ export function findBreaks(ledger: Ledger, span: DateSpan, cutAt: DateSpan = spa
   return breaks;
 }
 
+export function cheapestCost(breaks: Break[], leastDaysOff = 0): number | undefined {
+  const costs = breaks.filter(found => found.daysOff >= leastDaysOff).map(found => found.cost);
+  return costs.length > 0 ? Math.min(...costs) : undefined;
+}
+
 /** The part of a break's cost that falls in the span. */
 export function breakCostIn(found: Break, span: DateSpan, calendar: WorkCalendar): number {
   if (encloses(span, found)) {

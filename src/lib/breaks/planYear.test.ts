@@ -142,3 +142,9 @@ it('names the carry-over that a style leaves to expire', () => {
 
   expect(plan.stillExpiring).toEqual({ days: 2, date: '2027-01-06' });
 });
+
+it('finds a big trip of exactly 14 days when that is best: 27 off for 12', () => {
+  const india = { countryCode: 'IN', carryOverDays: 6, carryOverExpiry: '2027-01-19' };
+
+  expect(plan2027({ style: 'oneBigTrip', budget: 12 }, india).daysOff).toBe(27);
+});

@@ -1,3 +1,4 @@
+import { memoize } from '../collections';
 import { addDays, type DateSpan, type IsoDate } from '../dates/dates';
 import { holds, lengthOf, overlaps } from '../dates/spans';
 import { roundDays, sumDays } from '../leave/amounts';
@@ -6,7 +7,7 @@ import type { Ledger } from '../leave/ledger';
 import { drawLimit } from '../leave/payment';
 import type { Expiry } from '../leave/yearAccount';
 import { bestCombination } from './bestCombination';
-import { type Break, breakCostIn, findBreaks } from './findBreaks';
+import { type Break, breakCostIn, cheapestCost, findBreaks } from './findBreaks';
 
 export const PLAN_STYLES = ['aroundHolidays', 'longWeekends', 'fullWeeks', 'oneBigTrip'] as const;
 export type PlanStyle = (typeof PLAN_STYLES)[number];
@@ -59,7 +60,7 @@ export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): 
   const expiry = account.unusedCarryOver.find(({ date }) => date > span.startDate);
   const expiringDays = expiry?.days ?? 0;
   const inTime = { startDate: span.startDate, endDate: expiry?.date ?? span.startDate };
-  const costInTime = (found: Break): number => breakCostIn(found, inTime, ledger.calendar);
+  const costInTime = memoize((found: Break) => breakCostIn(found, inTime, ledger.calendar));
 
   const breaks = bestCombination({
     breaks: candidates,
@@ -80,9 +81,4 @@ export function planYear(ledger: Ledger, today: IsoDate, request: PlanRequest): 
     stillExpiring: expiry && unrescued > 0 ? { days: unrescued, date: expiry.date } : undefined,
     daysNeeded: breaks.length === 0 ? cheapestCost(candidates, bigBreakDays) : undefined,
   };
-}
-
-function cheapestCost(breaks: Break[], leastDaysOff = 0): number | undefined {
-  const costs = breaks.filter(found => found.daysOff >= leastDaysOff).map(found => found.cost);
-  return costs.length > 0 ? Math.min(...costs) : undefined;
 }

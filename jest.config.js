@@ -36,7 +36,7 @@ function phoneProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.ts', '<rootDir>/test/failOnWarnings.ts'],
     testMatch,
     transform: {
-      [COMPILED_CODE]: '<rootDir>/test/compiledCodeTransformer.js',
+      [COMPILED_CODE]: '<rootDir>/test/esbuildTransformer.js',
       // Naming the engine gives the code that a phone runs, which is also quicker to make.
       '\\.[jt]sx?$': [
         'babel-jest',
@@ -56,6 +56,11 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/{src,test,scripts}/**/*.test.ts'],
       testPathIgnorePatterns: ['/src/services/phone/'],
+      transform: {
+        // Only Babel lifts `jest.mock` above the imports.
+        'test/native/': 'babel-jest',
+        '\\.[jt]s$': '<rootDir>/test/esbuildTransformer.js',
+      },
       transformIgnorePatterns,
     },
     phoneProject('ios', ON_BOTH_PLATFORMS),

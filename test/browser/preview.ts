@@ -27,7 +27,9 @@ function printedAddress(server) {
 export async function startPreview() {
   const executablePath = process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim();
   const browser = await chromium.launch({ executablePath });
-  const server = spawn('npm', ['run', 'dev', '--', '--port', String(await freePort())], {
+  // Jest's workers already fill the other cores.
+  const flags = ['--port', String(await freePort()), '--max-workers', '1'];
+  const server = spawn('npm', ['run', 'dev', '--', ...flags], {
     env: { ...process.env, NODE_ENV: 'development', JEST_WORKER_ID: undefined, CI: '1' },
     stdio: ['ignore', 'pipe', 'ignore'],
     detached: true,

@@ -15,13 +15,15 @@ import { selectDateWords } from '../../store/selectors/leave';
 import { space } from '../../theme/tokens';
 import { BreakSummary } from './BreakSummary';
 
-/** A holiday's best break and its other lengths. A tap on any of them previews it. */
+/** A holiday's best break and its longer or cheaper ones. A tap on any of them previews it. */
 export function SuggestionCard({ card }: { card: BreakCard }): ReactNode {
   const openTab = useOpenTab();
   const words = useAppSelector(selectDateWords);
   const { best, holidays, options } = card;
   const { name } = ideaFor(best.break, holidays);
-  const others = options.filter(option => option !== best).map(option => option.break);
+  const others = options
+    .map(option => option.break)
+    .filter(({ cost, daysOff }) => cost < best.break.cost || daysOff > best.break.daysOff);
 
   function preview(found: Break): void {
     openTab({ screen: 'Calendar', params: { idea: ideaFor(found, holidays) } });

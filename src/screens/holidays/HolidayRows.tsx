@@ -58,7 +58,7 @@ export function CompanyHolidayRow({ holiday, onPress }: CompanyHolidayRowProps):
   const words = useAppSelector(selectDateWords);
   const facts = [
     'company',
-    words.span(holiday),
+    words.spanAndYear(holiday),
     holiday.portion === 'half' && 'half day',
     holiday.repeatsYearly && 'yearly',
   ];

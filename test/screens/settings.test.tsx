@@ -127,7 +127,7 @@ it('a run of company days that repeats is in next year’s holidays too', async 
 
   await tap('Next year');
 
-  expect(spoken(/^Founders’ day/)).toEqual(['Founders’ day, company · 3–4 Feb · yearly']);
+  expect(spoken(/^Founders’ day/)).toEqual(['Founders’ day, company · 3–4 Feb 2028 · yearly']);
 });
 
 describe('the statement', () => {
